@@ -1,0 +1,12 @@
+/** Copies `chunks` (Uint8Arrays) into one new Uint8Array. */
+export const concatenateBytes = chunks => {
+  const bytes = new Uint8Array(
+    chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+};
