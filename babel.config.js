@@ -8,4 +8,8 @@ module.exports = {
     // The worklets plugin must be the last one.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest runs CommonJS, where import() is not available.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

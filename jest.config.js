@@ -7,6 +7,7 @@ const TRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@reduxjs/toolkit',
   '@sentry',
+  '@exodus/bytes',
   'immer',
   'react-redux',
   'standard-navigation',

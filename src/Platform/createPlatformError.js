@@ -1,5 +1,5 @@
 /**
- * @param {'storage_full' | 'permission_denied' | 'file_missing' | 'no_viewer' | 'unavailable'} code
+ * @param {'storage_full' | 'permission_denied' | 'file_missing' | 'no_viewer' | 'image_unreadable' | 'unavailable'} code
  * @param {string} message
  * @param {unknown} [cause]
  */

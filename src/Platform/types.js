@@ -1,7 +1,7 @@
 /**
  * The device capabilities that an entry point passes to `App`. A failed call rejects
  * with an Error whose `code` is `storage_full`, `permission_denied`, `file_missing`,
- * `no_viewer` or `unavailable` where one of them applies.
+ * `no_viewer`, `image_unreadable` or `unavailable` where one of them applies.
  *
  * @typedef {object} Platform
  * @property {'phone' | 'portal'} kind
@@ -21,7 +21,7 @@
  * @property {{ createFileWriter(file: { name: string, mime: string }): Promise<FileWriter> }} sharing
  * @property {{ openUrl(url: string): Promise<void> }} links
  * @property {{ getCurrentPosition(): Promise<{ latitude: number, longitude: number, accuracy: number }> }} location
- * @property {{ requestPermission(): Promise<boolean>, openSettings(): Promise<void> }} camera
+ * @property {{ requestPermission(): Promise<boolean>, openSettings?(): Promise<void> }} camera The portal has no camera and no `openSettings`.
  * @property {{ getText(): Promise<string>, setText(text: string): Promise<void> }} clipboard
  * @property {{ captureError(error: Error): void }} errorReporter
  * @property {(file: PickedFile) => Promise<string | null>} [decodeQrImage] Portal only.
