@@ -1,0 +1,10 @@
+import number from './number';
+
+export default {
+  ...number,
+  type: 'calculation',
+  icon: 'calculator-variant-outline',
+  isInput: false,
+  defaultTypes: [],
+  validate: () => null,
+};

@@ -1,0 +1,8 @@
+import note from './note';
+
+export default {
+  ...note,
+  type: 'section',
+  icon: 'view-agenda-outline',
+  canBeColumn: false,
+};
