@@ -1,0 +1,28 @@
+const EXTENSION_PATTERN = /\s*(?:ext\.?|x|dw\.?|,)\s*/i;
+const TRUNK_PREFIX_PATTERN = /^((?:\+|00)[\d\s]+)\(0\)/;
+
+/**
+ * Returns the `tel:` URL of a number as people write it, or null if it has no
+ * digit. The trunk prefix in "+49 (0)30" is dropped; an extension follows a pause.
+ */
+export const getPhoneUrl = phone => {
+  const dialString = phone
+    .replace(TRUNK_PREFIX_PATTERN, '$1')
+    .split(EXTENSION_PATTERN)
+    .map(part => part.replace(/[^\d+]/g, ''))
+    .filter(Boolean)
+    .join(',');
+  return /\d/.test(dialString) ? `tel:${dialString}` : null;
+};
+
+/** Returns a `mailto:` URL in which `email` cannot add header fields. */
+export const getMailUrl = email =>
+  `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
+
+/** Returns the URL that opens `address` in the maps app of `osName`. */
+export const getDirectionsUrl = (address, osName) => {
+  const query = encodeURIComponent(address.split('\n').join(', '));
+  return osName === 'android'
+    ? `geo:0,0?q=${query}`
+    : `https://maps.apple.com/?daddr=${query}`;
+};

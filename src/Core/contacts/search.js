@@ -1,0 +1,54 @@
+import { createSearchMatcher, normalizeSearchText } from '../format';
+import { getDisplayName, getPersonName } from './contact';
+
+/**
+ * @typedef {object} ContactEntry
+ * @property {object} contact The decrypted record.
+ * @property {string} sortKey
+ * @property {string} searchText
+ */
+
+const createEntry = contact => {
+  const { payload } = contact;
+  if (!payload) {
+    return { contact, sortKey: '', searchText: '' };
+  }
+  const name = payload.lastName
+    ? `${payload.lastName} ${payload.firstName}`
+    : getDisplayName(payload);
+  const sortKey = normalizeSearchText(name);
+  const company = getPersonName(payload) ? payload.company : '';
+  return {
+    contact,
+    sortKey,
+    searchText: `${sortKey} ${normalizeSearchText(company)}`,
+  };
+};
+
+// Compares code units: Intl.Collator on Hermes makes one native call per comparison.
+const compareEntries = (left, right) =>
+  Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey);
+
+/** @returns {ContactEntry[]} Entries ordered by last name; unreadable records first. */
+export const createContactIndex = contacts =>
+  contacts.map(createEntry).sort(compareEntries);
+
+/** Returns the contacts whose name or company contains every word of `query`. */
+export const searchContacts = (contactIndex, query) => {
+  const isMatch = createSearchMatcher(query);
+  return contactIndex
+    .filter(entry => isMatch(entry.searchText))
+    .map(entry => entry.contact);
+};
+
+/** @returns {Map<string, object[]>} Contacts by `contactGroupId`, in their given order. */
+export const groupContacts = contacts => {
+  const contactsByGroupId = new Map();
+  contacts.forEach(contact => {
+    if (!contactsByGroupId.has(contact.contactGroupId)) {
+      contactsByGroupId.set(contact.contactGroupId, []);
+    }
+    contactsByGroupId.get(contact.contactGroupId).push(contact);
+  });
+  return contactsByGroupId;
+};
