@@ -1,0 +1,8 @@
+export { createFormatters } from './formatters';
+export {
+  compareText,
+  createSearchMatcher,
+  filterBySearch,
+  getInitials,
+  normalizeSearchText,
+} from './text';
