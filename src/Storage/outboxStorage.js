@@ -1,4 +1,4 @@
-import { AppError } from '../Core/errors';
+import { getEnvelopeNonce } from '../Core/crypto';
 
 /**
  * @typedef {object} OutboxRow
@@ -6,7 +6,7 @@ import { AppError } from '../Core/errors';
  * @property {'draft'|'queued'|'failed'|'sent'} state
  * @property {string} formId
  * @property {number} formVersion
- * @property {string} epoch Server epoch in which the form version was read.
+ * @property {string} schemaNonce Identifies the retained schema envelope.
  * @property {?string} taskId
  * @property {?string} revisesId The submission that this one corrects.
  * @property {number} attemptCount
@@ -15,6 +15,7 @@ import { AppError } from '../Core/errors';
  * @property {number} createdAt
  * @property {number} updatedAt
  * @property {?number} sentAt
+ * @property {?string} sentEpoch The server's epoch when the item was sent.
  * @property {string} summary Envelope of the form name and the title.
  * @property {string} [draft] Envelope of the editable content.
  * @property {?string} [payload] Envelope that is sent to the server.
@@ -25,7 +26,7 @@ const LIST_COLUMNS = {
   state: 'state',
   formId: 'form_id',
   formVersion: 'form_version',
-  epoch: 'epoch',
+  schemaNonce: 'schema_nonce',
   taskId: 'task_id',
   revisesId: 'revises_id',
   attemptCount: 'attempt_count',
@@ -34,6 +35,7 @@ const LIST_COLUMNS = {
   createdAt: 'created_at',
   updatedAt: 'updated_at',
   sentAt: 'sent_at',
+  sentEpoch: 'sent_epoch',
   summary: 'summary',
 };
 const COLUMNS = { ...LIST_COLUMNS, draft: 'draft', payload: 'payload' };
@@ -54,13 +56,9 @@ const buildUpdateStatement = (id, changes) => [
   [...Object.values(changes), id],
 ];
 
-const buildRetainStatement = (
-  { formId, formVersion, epoch },
-  schemaEnvelope,
-) => [
-  `INSERT OR IGNORE INTO retained_form_versions (form_id, version, epoch, schema)
-   VALUES (?, ?, ?, ?)`,
-  [formId, formVersion, epoch, schemaEnvelope],
+const buildRetainStatement = schemaEnvelope => [
+  'INSERT OR IGNORE INTO retained_schemas (nonce, envelope) VALUES (?, ?)',
+  [getEnvelopeNonce(schemaEnvelope), schemaEnvelope],
 ];
 
 const buildKeepAttachmentsStatement = (id, blobIds) => [
@@ -75,10 +73,9 @@ const buildAddAttachmentsStatement = (id, blobIds) => [
   [id, JSON.stringify(blobIds)],
 ];
 
-const DELETE_UNUSED_FORM_VERSIONS = [
-  `DELETE FROM retained_form_versions
-   WHERE (form_id, version, epoch) NOT IN
-     (SELECT form_id, form_version, epoch FROM outbox_items)`,
+const DELETE_UNUSED_SCHEMAS = [
+  `DELETE FROM retained_schemas
+   WHERE nonce NOT IN (SELECT schema_nonce FROM outbox_items)`,
   [],
 ];
 
@@ -106,7 +103,7 @@ export const readOutboxRow = async (database, id) => {
 /** Inserts an item with its form version and attachments in one transaction. */
 export const insertOutboxRow = (database, row, { schemaEnvelope, blobIds }) =>
   database.executeBatch([
-    buildRetainStatement(row, schemaEnvelope),
+    buildRetainStatement(schemaEnvelope),
     [
       `INSERT INTO outbox_items (${getColumnNames(row).join(', ')})
        VALUES (${Object.keys(row)
@@ -125,8 +122,7 @@ export const insertOutboxRow = (database, row, { schemaEnvelope, blobIds }) =>
  * @param {Partial<OutboxRow>} changes
  * @param {object} [options]
  * @param {string[]} [options.blobIds] Becomes the item's list of attachments.
- * @param {string} [options.schemaEnvelope] Is retained as the form version that
- *   `changes` names by formId, formVersion and epoch.
+ * @param {string} [options.schemaEnvelope] A schema to retain for the item.
  */
 export const updateOutboxRow = (
   database,
@@ -136,7 +132,7 @@ export const updateOutboxRow = (
 ) =>
   database.executeBatch([
     buildUpdateStatement(id, changes),
-    ...(schemaEnvelope ? [buildRetainStatement(changes, schemaEnvelope)] : []),
+    ...(schemaEnvelope ? [buildRetainStatement(schemaEnvelope)] : []),
     ...(blobIds
       ? [
           buildKeepAttachmentsStatement(id, blobIds),
@@ -156,23 +152,14 @@ export const deleteOutboxRows = (database, ids) =>
       'DELETE FROM outbox_attachments WHERE item_id IN (SELECT value FROM json_each(?))',
       [JSON.stringify(ids)],
     ],
-    DELETE_UNUSED_FORM_VERSIONS,
+    DELETE_UNUSED_SCHEMAS,
   ]);
 
-/** Resolves to the schema envelope of an item's form version. */
-export const readRetainedSchema = async (
-  database,
-  { formId, formVersion, epoch },
-) => {
+/** Resolves to the schema envelope that an item's `schemaNonce` names. */
+export const readRetainedSchema = async (database, schemaNonce) => {
   const { rows } = await database.execute(
-    `SELECT schema FROM retained_form_versions
-     WHERE form_id = ? AND version = ? AND epoch = ?`,
-    [formId, formVersion, epoch],
+    'SELECT envelope FROM retained_schemas WHERE nonce = ?',
+    [schemaNonce],
   );
-  if (rows.length === 0) {
-    throw new AppError('not_found', {
-      message: `formVersion ${formVersion} of formId ${formId} is not retained`,
-    });
-  }
-  return rows[0].schema;
+  return rows[0].envelope;
 };

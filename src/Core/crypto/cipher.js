@@ -11,6 +11,9 @@ const ENVELOPE_PREFIX_LENGTH = 'v1:'.length + (NONCE_BYTES / 3) * 4 + 1;
 const getEnvelopeLength = plaintextBytes =>
   ENVELOPE_PREFIX_LENGTH + Math.ceil((plaintextBytes + TAG_BYTES) / 3) * 4;
 
+/** Returns the base64 nonce of `envelope`, which no other envelope shares. */
+export const getEnvelopeNonce = envelope => envelope.split(':', 2)[1];
+
 /**
  * Creates an AES-256-GCM cipher for records and blob segments.
  *

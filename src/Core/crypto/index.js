@@ -1,5 +1,5 @@
 export * from './associatedData';
 export * from './blobFormat';
-export { createCipher } from './cipher';
+export { createCipher, getEnvelopeNonce } from './cipher';
 export { createId, computeSha256Hex } from './ids';
 export * from './tenantKey';

@@ -12,14 +12,11 @@ export default [
     PRIMARY KEY (type, id)
   )`,
 
-  // The form versions that outbox items use. They outlive a revocation. After a
-  // server restore one version number can name another schema, hence the epoch.
-  `CREATE TABLE retained_form_versions (
-    form_id TEXT NOT NULL,
-    version INTEGER NOT NULL,
-    epoch TEXT NOT NULL,
-    schema TEXT NOT NULL,
-    PRIMARY KEY (form_id, version, epoch)
+  // The schema envelopes that outbox items use. They outlive a revocation. The
+  // key is the nonce, because a version number can recur after a server restore.
+  `CREATE TABLE retained_schemas (
+    nonce TEXT PRIMARY KEY,
+    envelope TEXT NOT NULL
   )`,
 
   // summary and draft are envelopes of the local store key, and payload is an
@@ -29,7 +26,7 @@ export default [
     state TEXT NOT NULL CHECK (state IN ('draft', 'queued', 'failed', 'sent')),
     form_id TEXT NOT NULL,
     form_version INTEGER NOT NULL,
-    epoch TEXT NOT NULL,
+    schema_nonce TEXT NOT NULL,
     task_id TEXT,
     revises_id TEXT,
     attempt_count INTEGER NOT NULL DEFAULT 0,
@@ -38,6 +35,7 @@ export default [
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     sent_at INTEGER,
+    sent_epoch TEXT,
     summary TEXT NOT NULL,
     draft TEXT NOT NULL,
     payload TEXT

@@ -1,0 +1,23 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import network from './networkSlice';
+import outbox from './outboxSlice';
+import records from './recordsSlice';
+import session, { sessionEnded } from './sessionSlice';
+import sync from './syncSlice';
+
+const reduceSlices = combineReducers({
+  network,
+  outbox,
+  records,
+  session,
+  sync,
+});
+
+/** Drops all of the user's state when the session ends. */
+const reduceRoot = (state, action) =>
+  reduceSlices(
+    sessionEnded.match(action) ? { network: state.network } : state,
+    action,
+  );
+
+export default reduceRoot;

@@ -1,0 +1,4 @@
+export * from './outboxSelectors';
+export * from './permissionSelectors';
+export * from './recordSelectors';
+export * from './sessionSelectors';
