@@ -118,7 +118,7 @@
  * @property {Function} CodeScanner Props: `formats` (`qr` or `all`), `isTorchOn`, `onCode(text)`, `onError`, `style`.
  * @property {Function} KeyboardContainer A ScrollView that keeps the focused input above the keyboard.
  * @property {Function} KeyboardFooter A view that stays above the keyboard.
- * @property {Function} PrivacyGuard Hides the screen from the app switcher while it is mounted.
+ * @property {Function} PrivacyGuard Hides its children from the app switcher.
  */
 
 export {};
