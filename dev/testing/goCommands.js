@@ -44,6 +44,10 @@ export const startListeningProcess = async ({
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
+  // A parent that fails must not leave its servers running.
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
+  child.once('close', () => process.off('exit', killChild));
   const closePromise = once(child, 'close');
   const logLines = [];
   const url = await new Promise((resolve, reject) => {
