@@ -1273,6 +1273,7 @@ components:
         password: { type: string, maxLength: 1024 }
         device: { $ref: '#/components/schemas/DeviceInfo' }
         locale: { $ref: '#/components/schemas/Locale' }
+        previousToken: { type: string, maxLength: 1024, nullable: true, description: 'The expired token of this device. Its session is replaced, so the device is listed once.' }
     RequestPasswordResetRequest:
       type: object
       required: [email]
