@@ -71,7 +71,7 @@ export const uploadBlobParts = async (
 /** Resolves to the encrypted bytes of one part, which are not yet verified. */
 export const downloadBlobPart = async (api, blobId, part, signal) => {
   try {
-    return await api.blobs.downloadBlob(blobId, {
+    return await api.blobs.downloadBlob(encodeURIComponent(blobId), {
       format: 'arraybuffer',
       headers: { Range: `bytes=${formatRange(part)}` },
       responseBytes: part.length,

@@ -49,3 +49,18 @@ export const throwIfAborted = (...signals) => {
     throw new AppError('cancelled');
   }
 };
+
+/**
+ * Returns the text that tells the user the cause of an error and what to do.
+ *
+ * @param {Function} t An i18next translation function.
+ * @param {{ code?: string, details?: object }|string} error An error or a code.
+ */
+export const translateError = (t, error) => {
+  const { code, details } =
+    typeof error === 'string' ? { code: error } : error ?? {};
+  return t([`errors:${code}`, 'errors:unknown'], {
+    replace: details,
+    context: details?.operatorContact ? 'contact' : undefined,
+  });
+};

@@ -1,16 +1,20 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import downloads from './downloadsSlice';
 import network from './networkSlice';
 import outbox from './outboxSlice';
 import records from './recordsSlice';
 import session, { sessionEnded } from './sessionSlice';
 import sync from './syncSlice';
+import uploads from './uploadsSlice';
 
 const reduceSlices = combineReducers({
+  downloads,
   network,
   outbox,
   records,
   session,
   sync,
+  uploads,
 });
 
 /** Drops all of the user's state when the session ends. */

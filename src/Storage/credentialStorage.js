@@ -8,6 +8,7 @@ const getKeyItem = accountId => `tenantKey.${accountId}`;
  * @typedef {object} StoredSession
  * @property {string} serverUrl
  * @property {string} token
+ * @property {number} renewAt When the token is renewed, by the device's clock.
  * @property {object} user
  * @property {object} tenant
  * @property {boolean} isRemembered Whether it outlasts the browser tab.
@@ -35,17 +36,18 @@ export const deleteSession = secureStorage =>
 export const readStoredKey = async (secureStorage, accountId) =>
   JSON.parse(await secureStorage.getItem(getKeyItem(accountId)));
 
-/** Stores the tenant key of one account. */
-export const saveStoredKey = (
+/** Stores the tenant key of one account. Writes nothing if it is unchanged. */
+export const saveStoredKey = async (
   secureStorage,
   accountId,
   { key, isRemembered },
-) =>
-  secureStorage.setItem(
-    getKeyItem(accountId),
-    JSON.stringify({ key, isRemembered }),
-    { isPersistent: isRemembered },
-  );
+) => {
+  const item = getKeyItem(accountId);
+  const value = JSON.stringify({ key, isRemembered });
+  if (value !== (await secureStorage.getItem(item))) {
+    await secureStorage.setItem(item, value, { isPersistent: isRemembered });
+  }
+};
 
 /** Deletes the tenant key of one account. */
 export const deleteStoredKey = (secureStorage, accountId) =>

@@ -1,4 +1,5 @@
 import createRecordsAndOutbox from './001_createRecordsAndOutbox';
+import createDocumentCopies from './002_createDocumentCopies';
 
 /** Lists of SQL statements, applied in order. Append only. */
-export default [createRecordsAndOutbox];
+export default [createRecordsAndOutbox, createDocumentCopies];

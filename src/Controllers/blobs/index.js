@@ -1,0 +1,3 @@
+export * from './attachments';
+export * from './blobFiles';
+export * from './transferBlob';

@@ -1,0 +1,5 @@
+export { addAttachment, capturePhotos } from './attachments';
+export * from './createDraft';
+export * from './editDraft';
+export { reopenAsDraft } from './reopenDraft';
+export * from './submitDraft';

@@ -1,0 +1,2 @@
+export { loadOwnSubmission } from './loadOwnSubmission';
+export { retryOutboxItem, sendOutboxNow } from './scheduler';

@@ -1,0 +1,2 @@
+export * from './formVersions';
+export * from './storeRecords';

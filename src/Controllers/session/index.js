@@ -1,0 +1,5 @@
+export { signOut, stopApp } from './endSession';
+export * from './password';
+export * from './signIn';
+export { startApp } from './startApp';
+export { unlock } from './unlock';

@@ -1,0 +1,1 @@
+export { syncNow } from './syncNow';
