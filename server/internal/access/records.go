@@ -1,0 +1,74 @@
+package access
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"sealsheet/server/internal/api"
+	"sealsheet/server/internal/apperror"
+	"sealsheet/server/internal/database/dbgen"
+)
+
+// The types of record that own blobs.
+const (
+	OwnerTypeSubmission = "submission"
+	OwnerTypeFile       = "file"
+)
+
+// RequireSubmissionRead fails unless the actor sent the submission or may read those of its form.
+func RequireSubmissionRead(ctx context.Context, queries *dbgen.Queries, actor Actor, submissionID uuid.UUID) error {
+	header, err := queries.GetSubmissionHeader(ctx, dbgen.GetSubmissionHeaderParams{TenantID: actor.TenantID, ID: submissionID})
+	switch {
+	case err != nil:
+		return ConvertNoRows(err)
+	case header.IsDeleted:
+		return NewNotFoundError()
+	case header.UserID == actor.UserID:
+		return nil
+	default:
+		return RequireView(ctx, queries, actor, api.TargetTypeSubmissions, header.FormID)
+	}
+}
+
+// RequireFormVersionRead fails unless the actor sees the form or has submitted that version.
+func RequireFormVersionRead(ctx context.Context, queries *dbgen.Queries, actor Actor, formID uuid.UUID, version int32) error {
+	viewErr := RequireView(ctx, queries, actor, api.TargetTypeForm, formID)
+	if !apperror.HasCode(viewErr, apperror.CodeNotFound) {
+		return viewErr
+	}
+	hasSubmitted, err := queries.HasOwnSubmission(ctx, dbgen.HasOwnSubmissionParams{
+		TenantID: actor.TenantID, UserID: actor.UserID, FormID: formID, FormVersion: version,
+	})
+	if err != nil || hasSubmitted {
+		return err
+	}
+	return viewErr
+}
+
+// RequireBlobRead fails unless the actor may read the record that owns a blob.
+func RequireBlobRead(ctx context.Context, queries *dbgen.Queries, actor Actor, ownerType string, ownerID uuid.UUID) error {
+	if ownerType == OwnerTypeSubmission {
+		return RequireSubmissionRead(ctx, queries, actor, ownerID)
+	}
+	file, err := queries.GetFile(ctx, dbgen.GetFileParams{TenantID: actor.TenantID, ID: ownerID})
+	if err != nil {
+		return ConvertNoRows(err)
+	}
+	return RequireView(ctx, queries, actor, api.TargetTypeFolder, file.FolderID)
+}
+
+// ListReadableFormIDs returns the forms whose submissions the actor may read. With formID it
+// returns that form alone, or fails.
+func ListReadableFormIDs(ctx context.Context, queries *dbgen.Queries, actor Actor, formID *uuid.UUID) ([]uuid.UUID, error) {
+	if formID != nil {
+		return []uuid.UUID{*formID}, RequireView(ctx, queries, actor, api.TargetTypeSubmissions, *formID)
+	}
+	return queries.ListReadableFormIDs(ctx, dbgen.ListReadableFormIDsParams{TenantID: actor.TenantID, UserID: actor.UserID})
+}
+
+// CanReadEveryForm reports whether a list of submissions needs no restriction to readable forms:
+// the actor is an admin, or submitterID limits the list to the actor's own submissions.
+func CanReadEveryForm(actor Actor, submitterID *uuid.UUID) bool {
+	return actor.Role == api.RoleAdmin || (submitterID != nil && *submitterID == actor.UserID)
+}

@@ -1,0 +1,1 @@
+DROP TABLE tenant_profiles, sync_entries, user_access;

@@ -1,0 +1,1 @@
+DROP TABLE tasks, submissions, form_versions, form_drafts, forms;

@@ -1,0 +1,1 @@
+DROP TABLE contacts, contact_groups, files, folders;
