@@ -2,6 +2,7 @@ const PLATFORM_ERROR_CODES = [
   'storage_full',
   'permission_denied',
   'file_missing',
+  'image_unreadable',
   'no_viewer',
   'unavailable',
 ];

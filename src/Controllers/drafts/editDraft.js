@@ -35,12 +35,14 @@ export const readStoredDraft =
     { services: { cipher, database, localCipher } },
   ) => {
     const storedRow = await requireOutboxRow(database, id);
-    const row = { ...storedRow };
+    // Redux has the newer state if a full disk refused the last change of state.
+    const { formName, state } = selectStoredOutboxItem(getState(), id);
+    const row = { ...storedRow, state };
     ['summary', 'draft', 'payload'].forEach(column => delete row[column]);
     const schemaEnvelope = await readRetainedSchema(database, row.schemaNonce);
     return {
       row,
-      formName: selectStoredOutboxItem(getState(), id).formName,
+      formName,
       schemaEnvelope,
       schema: await decryptSupportedSchema(cipher, row, schemaEnvelope),
       content: await decryptDraftContent(localCipher, storedRow),

@@ -5,7 +5,6 @@ import {
   outboxItemsRemoved,
   outboxLoaded,
 } from '../../Redux/outboxSlice';
-import { selectStoredOutboxItems } from '../../Redux/selectors';
 import {
   deleteAttachmentFiles,
   deleteOrphanedAttachmentFiles,
@@ -14,6 +13,7 @@ import {
 import {
   deleteOutboxRows,
   listOutboxRows,
+  listSentIds,
   readOutboxRow,
   updateOutboxRow,
 } from '../../Storage/outboxStorage';
@@ -111,11 +111,9 @@ export const deleteItems =
 
 /** Deletes the items that were sent before `sentBefore`, by default all. */
 export const deleteSentItems =
-  (sentBefore = Infinity) =>
-  async (dispatch, getState) => {
-    const ids = selectStoredOutboxItems(getState())
-      .filter(item => item.state === 'sent' && item.sentAt < sentBefore)
-      .map(item => item.id);
+  (sentBefore = Number.MAX_SAFE_INTEGER) =>
+  async (dispatch, getState, { services: { database } }) => {
+    const ids = await listSentIds(database, sentBefore);
     if (ids.length > 0) {
       await dispatch(deleteItems(ids));
     }

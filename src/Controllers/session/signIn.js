@@ -24,12 +24,17 @@ const requireSession = response => {
   return response;
 };
 
-const requestSession = async (api, config, { email, password, locale }) =>
+const requestSession = async (
+  api,
+  config,
+  { email, password, locale, previousToken },
+) =>
   requireSession(
     await api.auth.createSession({
       email: email.trim(),
       password,
       locale,
+      previousToken,
       device: describeDevice(config),
     }),
   );
@@ -69,7 +74,12 @@ export const renewSession =
   ({ password, locale }) =>
   async (dispatch, getState, { platform, services }) => {
     const { api, session, sessionSignal } = services;
-    const credentials = { email: session.user.email, password, locale };
+    const credentials = {
+      email: session.user.email,
+      password,
+      locale,
+      previousToken: session.token,
+    };
     const apiSession = await requestSession(api, platform.config, credentials);
     throwIfAborted(sessionSignal);
     // The address can name a new account after a server restore.
