@@ -1,0 +1,99 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import Button from '../../Button';
+import IconButton from '../../IconButton';
+import Sheet from '../../Phone/Sheet';
+import { useFormContext } from '../FormContext';
+import { isPrefillable } from '../prefill';
+import useGuardedChange from '../useGuardedChange';
+
+/** Edits one row. Each keystroke changes the form, so closing the sheet or killing the app loses nothing. */
+const RowEditorSheet = ({
+  table,
+  row,
+  rowNumber,
+  rowCount,
+  isNew,
+  areErrorsShown,
+  CellView,
+  onClose,
+  onSave,
+  onDelete,
+  onDuplicate,
+}) => {
+  const { t } = useTranslation('fill');
+  const { isPrefill } = useFormContext();
+  const { requestChange, dialog } = useGuardedChange();
+  const sheetRef = useRef(null);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const columns = table.columns.filter(
+    column =>
+      row.fields[column.id].isVisible && (!isPrefill || isPrefillable(column)),
+  );
+  const isErrorCountShown = hasSaveFailed && row.errorCount > 0;
+
+  const saveRow = afterClose => {
+    if (row.errorCount > 0) {
+      Keyboard.dismiss();
+      setHasSaveFailed(true);
+      return;
+    }
+    onSave();
+    sheetRef.current.close(afterClose);
+  };
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      title={t(isNew ? 'table.newRow' : 'table.editRow', { number: rowNumber })}
+      subtitle={
+        isErrorCountShown
+          ? t('progress.errors', { count: row.errorCount })
+          : `${table.label} · ${t('table.rowCount', { count: rowCount })}`
+      }
+      subtitleColor={isErrorCountShown ? 'danger' : undefined}
+      onClose={onClose}
+      footer={
+        <>
+          <IconButton
+            icon="trash-can-outline"
+            variant="outline"
+            color="danger"
+            label={t('table.deleteThisRow')}
+            onPress={() => sheetRef.current.close(() => onDelete(row.id))}
+          />
+          <IconButton
+            icon="content-copy"
+            variant="outline"
+            color="primary"
+            label={t('table.duplicateRow')}
+            onPress={() => saveRow(() => onDuplicate(row.id))}
+          />
+          <Button
+            title={t('table.saveRow')}
+            style={styles.saveButton}
+            onPress={() => saveRow()}
+          />
+        </>
+      }
+    >
+      {columns.map(column => (
+        <CellView
+          key={column.id}
+          field={column}
+          state={row.fields[column.id]}
+          tableId={table.id}
+          rowId={row.id}
+          requestChange={requestChange}
+          areErrorsShown={areErrorsShown || hasSaveFailed}
+        />
+      ))}
+      {dialog}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({ saveButton: { flex: 1 } });
+
+export default RowEditorSheet;

@@ -1,0 +1,52 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import ErrorBoundary from '../../../Components/ErrorBoundary';
+import { selectInterruptedDraftId } from '../../../Redux/selectors';
+import ContactsScreen from '../Contacts/ContactsScreen';
+import DocumentsScreen from '../Documents/DocumentsScreen';
+import FormsScreen from '../Forms/FormsScreen';
+import OutboxScreen from '../Outbox/OutboxScreen';
+import SettingsScreen from '../Settings/SettingsScreen';
+import TabBar from './View/TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+const TAB_ROUTES = [
+  { name: 'Forms', component: FormsScreen },
+  { name: 'Documents', component: DocumentsScreen },
+  { name: 'Contacts', component: ContactsScreen },
+  { name: 'Outbox', component: OutboxScreen },
+  { name: 'Settings', component: SettingsScreen },
+];
+
+const renderTabBar = props => <TabBar {...props} />;
+
+// A tab that fails to render leaves the other tabs usable.
+const renderScreenLayout = ({ children }) => (
+  <ErrorBoundary>{children}</ErrorBoundary>
+);
+
+const HomeScreen = ({ navigation }) => {
+  const interruptedDraftId = useSelector(selectInterruptedDraftId);
+
+  useEffect(() => {
+    if (interruptedDraftId) {
+      navigation.navigate('FormFill', { draftId: interruptedDraftId });
+    }
+  }, [navigation, interruptedDraftId]);
+
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      {TAB_ROUTES.map(route => (
+        <Tabs.Screen key={route.name} {...route} />
+      ))}
+    </Tabs.Navigator>
+  );
+};
+
+export default HomeScreen;
