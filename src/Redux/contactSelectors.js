@@ -1,7 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createContactIndex } from '../Core/contacts/search';
 import { compareText } from '../Core/format';
-import { selectContactGroups, selectContacts } from './selectors';
+import {
+  selectContactGroups,
+  selectContacts,
+  selectHasPermission,
+} from './selectors';
 
 export const selectContactIndex = createSelector(
   [selectContacts],
@@ -15,3 +19,9 @@ export const selectSortedContactGroups = createSelector(
       compareText(left.name ?? '', right.name ?? ''),
     ),
 );
+
+/** Returns a new array on each call; compare with `shallowEqual`. */
+export const selectManagedContactGroups = state =>
+  selectSortedContactGroups(state).filter(group =>
+    selectHasPermission(state, 'contactGroup', group.id, 'manage'),
+  );

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sumSizes } from '../Core/documents/downloadPlan';
 import { buildFolderTree } from '../Core/documents/folderTree';
-import { selectFiles, selectFolders } from './selectors';
+import { selectFiles, selectFolders, selectIsOnline } from './selectors';
 
 export const selectFolderTree = createSelector(
   [selectFolders, selectFiles],
@@ -25,6 +25,29 @@ export const selectTransfer = (state, file) => {
   const transfer = state.downloads.transfersByFileId[file.id];
   return transfer?.blobId === file.blobId ? transfer : undefined;
 };
+
+/**
+ * Returns the state of the file's current version. An outdated copy may exist in
+ * any state but `downloaded`.
+ *
+ * @returns {'downloaded'|'downloading'|'offline'|'failed'|'available'}
+ */
+export const selectDownloadState = (state, file) => {
+  if (selectCopy(state, file.id)?.blobId === file.blobId) {
+    return 'downloaded';
+  }
+  if (!selectIsOnline(state)) {
+    return 'offline';
+  }
+  const transfer = selectTransfer(state, file);
+  if (!transfer) {
+    return 'available';
+  }
+  return transfer.errorCode ? 'failed' : 'downloading';
+};
+
+export const selectIsOpening = (state, fileId) =>
+  state.downloads.openingFileId === fileId;
 
 export const selectStorageUsage = createSelector(
   [selectCopiesByFileId],

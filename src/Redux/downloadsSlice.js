@@ -9,6 +9,8 @@ const downloadsSlice = createSlice({
     copiesByFileId: {},
     /** @type {Object<string, { blobId: string, progress: number, errorCode: string|null }>} */
     transfersByFileId: {},
+    /** The file that is being decrypted for the viewer. */
+    openingFileId: null,
   },
   reducers: {
     downloadSettingsChanged: (state, { payload: changes }) => {
@@ -28,6 +30,9 @@ const downloadsSlice = createSlice({
     downloadFailed: (state, { payload: { fileId, blobId, errorCode } }) => {
       state.transfersByFileId[fileId] = { blobId, progress: 0, errorCode };
     },
+    openingFileChanged: (state, { payload: fileId }) => {
+      state.openingFileId = fileId;
+    },
     downloadEnded: (state, { payload: fileId }) => {
       delete state.transfersByFileId[fileId];
     },
@@ -41,6 +46,7 @@ export const {
   downloadFailed,
   downloadProgressed,
   downloadSettingsChanged,
+  openingFileChanged,
 } = downloadsSlice.actions;
 
 export default downloadsSlice.reducer;

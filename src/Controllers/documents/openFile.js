@@ -1,6 +1,6 @@
 import { AppError, throwIfAborted, toAppError } from '../../Core/errors';
 import { selectCopy } from '../../Redux/documentSelectors';
-import { copiesStored } from '../../Redux/downloadsSlice';
+import { copiesStored, openingFileChanged } from '../../Redux/downloadsSlice';
 import {
   getDocumentPath,
   getViewerDirectory,
@@ -58,6 +58,7 @@ export const openFile =
         ? file.name
         : await dispatch(loadCopyName(copy));
     const viewerPath = getViewerPath(file.id, name);
+    dispatch(openingFileChanged(file.id));
     try {
       await dispatch(decryptCopy(copy, viewerPath));
     } catch (error) {
@@ -69,6 +70,8 @@ export const openFile =
         throw new AppError('copy_damaged', { cause: error });
       }
       throw error;
+    } finally {
+      dispatch(openingFileChanged(null));
     }
     await platform.viewer.openFile(viewerPath);
   };

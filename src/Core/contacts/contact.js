@@ -80,3 +80,26 @@ export const validateContact = payload => {
   });
   return errors;
 };
+
+/** Returns the company of a person; '' where the company is the display name itself. */
+export const getAffiliation = payload =>
+  getPersonName(payload) ? payload.company : '';
+
+/** Returns `payload` without whitespace around its values. */
+export const trimContact = payload =>
+  Object.fromEntries(
+    Object.entries(payload).map(([field, value]) => [field, value.trim()]),
+  );
+
+/** Returns the name and details of a contact as lines of text, without its notes. */
+export const formatContact = payload =>
+  [
+    getPersonName(payload),
+    payload.company,
+    payload.address,
+    payload.phone,
+    payload.mobile,
+    payload.email,
+  ]
+    .filter(Boolean)
+    .join('\n');

@@ -26,3 +26,7 @@ export const getDirectionsUrl = (address, osName) => {
     ? `geo:0,0?q=${query}`
     : `https://maps.apple.com/?daddr=${query}`;
 };
+
+/** Returns the `tel:` URL of a contact's phone, else of its mobile, or null. */
+export const getCallUrl = ({ phone, mobile }) =>
+  getPhoneUrl(phone ?? '') ?? getPhoneUrl(mobile ?? '');

@@ -1,5 +1,5 @@
 import { createSearchMatcher, normalizeSearchText } from '../format';
-import { getDisplayName, getPersonName } from './contact';
+import { getAffiliation, getDisplayName } from './contact';
 
 /**
  * @typedef {object} ContactEntry
@@ -17,11 +17,10 @@ const createEntry = contact => {
     ? `${payload.lastName} ${payload.firstName}`
     : getDisplayName(payload);
   const sortKey = normalizeSearchText(name);
-  const company = getPersonName(payload) ? payload.company : '';
   return {
     contact,
     sortKey,
-    searchText: `${sortKey} ${normalizeSearchText(company)}`,
+    searchText: `${sortKey} ${normalizeSearchText(getAffiliation(payload))}`,
   };
 };
 

@@ -1,4 +1,4 @@
-import { compareText } from '../format';
+import { compareText, filterBySearch } from '../format';
 
 /**
  * @typedef {object} FolderNode
@@ -88,3 +88,25 @@ export const listSubtreeFiles = node =>
 /** Tests that moving `node` into `target` forms no cycle and stays within `maxDepth`. */
 export const canMoveFolder = (node, target, maxDepth) =>
   !isAncestorOrSelf(node, target) && target.depth + 1 + node.height <= maxDepth;
+
+/**
+ * Returns the direct contents of `node`, or for a non-blank `query` the folders
+ * and files of its whole subtree whose name matches.
+ *
+ * @returns {{ folderNodes: FolderNode[], files: object[] }}
+ */
+export const listFolderContents = (node, query) =>
+  query.trim()
+    ? {
+        folderNodes: filterBySearch(
+          listDescendants(node),
+          query,
+          ({ folder }) => folder.name ?? '',
+        ),
+        files: filterBySearch(
+          listSubtreeFiles(node),
+          query,
+          file => file.name ?? '',
+        ),
+      }
+    : { folderNodes: node.children, files: node.files };

@@ -87,3 +87,9 @@ export const readTableRecords = (table, { columns, isHeaderImported }) => {
     ),
   }));
 };
+
+/** Returns the first value of each column of a table; '' for an empty column. */
+export const listColumnExamples = ({ columns, rows }) =>
+  columns.map(({ index }) =>
+    getCellText(rows.find(row => getCellText(row.cells[index]))?.cells[index]),
+  );
