@@ -1162,6 +1162,7 @@ components:
         - not_found # 404: missing, or not visible to the user
         - form_unavailable # 404: the user may not submit this form
         - method_not_allowed # 405
+        - request_timeout # 408: the request body stalled or broke off
         - revision_conflict # 409: the record changed since it was read
         - id_conflict # 409: the id exists with different content
         - invalid_state # 409: the status of the record rules the action out

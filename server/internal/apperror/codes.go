@@ -21,6 +21,7 @@ const (
 	CodeNotFound             Code = "not_found"
 	CodeFormUnavailable      Code = "form_unavailable"
 	CodeMethodNotAllowed     Code = "method_not_allowed"
+	CodeRequestTimeout       Code = "request_timeout"
 	CodeRevisionConflict     Code = "revision_conflict"
 	CodeIDConflict           Code = "id_conflict"
 	CodeInvalidState         Code = "invalid_state"
@@ -57,6 +58,7 @@ var httpStatusByCode = map[Code]int{
 	CodeNotFound:             http.StatusNotFound,
 	CodeFormUnavailable:      http.StatusNotFound,
 	CodeMethodNotAllowed:     http.StatusMethodNotAllowed,
+	CodeRequestTimeout:       http.StatusRequestTimeout,
 	CodeRevisionConflict:     http.StatusConflict,
 	CodeIDConflict:           http.StatusConflict,
 	CodeInvalidState:         http.StatusConflict,

@@ -3,6 +3,7 @@ package jobs
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -13,12 +14,16 @@ import (
 	"github.com/robfig/cron/v3"
 
 	"sealsheet/server/internal/database"
+	"sealsheet/server/internal/mailer"
 )
 
 const (
-	maxWorkerCount = 4
-	jobTimeout     = 5 * time.Minute
-	enqueueTimeout = 30 * time.Second
+	maxWorkerCount  = 4
+	jobTimeout      = 5 * time.Minute
+	enqueueTimeout  = 30 * time.Second
+	softStopTimeout = 5 * time.Second
+	// maxAttempts spreads River's retries over about 11 hours.
+	maxAttempts = 12
 )
 
 // Queue inserts jobs. Job arguments are stored as plain JSON for days: pass ids, never codes.
@@ -26,7 +31,15 @@ type Queue = river.Client[pgx.Tx]
 
 // NewQueue returns a client that inserts jobs but runs none.
 func NewQueue(db *database.DB) (*Queue, error) {
-	return river.NewClient(riverpgxv5.New(db.Pool), &river.Config{})
+	return river.NewClient(riverpgxv5.New(db.Pool), &river.Config{MaxAttempts: maxAttempts})
+}
+
+// CancelIfRejected stops the retries of a job whose mail can never be delivered.
+func CancelIfRejected(err error) error {
+	if errors.Is(err, mailer.ErrRejected) {
+		return river.JobCancel(err)
+	}
+	return err
 }
 
 // Schedule enqueues Args at the times of a cron expression, in UTC, at most once a minute.
@@ -47,9 +60,11 @@ func NewRunner(db *database.DB, workers *river.Workers, schedules []Schedule, lo
 	client, err := river.NewClient(riverpgxv5.New(db.Pool), &river.Config{
 		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxWorkerCount}},
 		Workers:              workers,
+		SoftStopTimeout:      softStopTimeout,
 		JobTimeout:           jobTimeout,
 		RescueStuckJobsAfter: 2 * jobTimeout,
-		Logger:               logger,
+		Logger:               slog.New(warningHandler{logger.Handler()}),
+		ErrorHandler:         failureLogger{logger},
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create the job client: %w", err)
@@ -72,9 +87,11 @@ func (r *Runner) Start(ctx context.Context) error {
 	return nil
 }
 
-// Stop waits for running jobs until ctx ends.
-func (r *Runner) Stop(ctx context.Context) error {
+// Stop waits for running jobs. Those that exceed softStopTimeout are cancelled and retried later.
+func (r *Runner) Stop() error {
 	<-r.scheduler.Stop().Done()
+	ctx, cancel := context.WithTimeout(context.Background(), 2*softStopTimeout)
+	defer cancel()
 	return r.client.Stop(ctx)
 }
 

@@ -27,7 +27,7 @@ ORDER BY t.created_at, t.id;
 -- name: GetTenantName :one
 SELECT name FROM tenants WHERE id = @id;
 
--- name: ActivateTenant :execrows
+-- name: ActivateTenant :exec
 UPDATE tenants SET status = 'active' WHERE id = @id;
 
 -- name: ExtendTenantTrial :one
@@ -37,7 +37,7 @@ SET status = 'trial', trial_reminder_sent_at = NULL,
 WHERE id = @id AND status <> 'active'
 RETURNING trial_ends_at;
 
--- name: SetTenantStorageLimit :execrows
+-- name: SetTenantStorageLimit :exec
 UPDATE storage_quotas SET limit_bytes = @limit_bytes WHERE tenant_id = @tenant_id;
 
 -- name: DeleteTenant :exec

@@ -1,0 +1,55 @@
+// Package blob stores encrypted files on disk, in constant memory.
+//
+// A blob is immutable. Its row in PostgreSQL says how many of its bytes are durable, so an upload
+// in parts can continue on any replica.
+package blob
+
+import (
+	"context"
+	"os"
+
+	"github.com/google/uuid"
+
+	"sealsheet/server/internal/access"
+	"sealsheet/server/internal/database"
+	"sealsheet/server/internal/database/dbgen"
+)
+
+// Service reads and writes blobs.
+type Service struct {
+	db    *database.DB
+	files *fileStore
+}
+
+// NewService keeps files in directory, which it creates if needed.
+func NewService(db *database.DB, directory string) (*Service, error) {
+	files, err := openFileStore(directory)
+	if err != nil {
+		return nil, err
+	}
+	return &Service{db: db, files: files}, nil
+}
+
+// Close releases the directory.
+func (s *Service) Close() error {
+	return s.files.root.Close()
+}
+
+// OpenBlob opens a complete blob, which the caller must close. Only its uploader may read a blob
+// that has no owner yet; afterwards the permissions of the owning record decide.
+func (s *Service) OpenBlob(ctx context.Context, actor access.Actor, blobID uuid.UUID) (*os.File, error) {
+	row, err := s.db.GetBlob(ctx, dbgen.GetBlobParams{TenantID: actor.TenantID, ID: blobID})
+	switch {
+	case err != nil:
+		return nil, access.ConvertNoRows(err)
+	case row.IsReleased || row.ReceivedBytes < row.SizeBytes:
+		return nil, access.NewNotFoundError()
+	case row.OwnerID == nil && row.UploaderID != actor.UserID:
+		return nil, access.NewNotFoundError()
+	case row.OwnerID != nil:
+		if err := access.RequireBlobRead(ctx, s.db.Queries, actor, *row.OwnerType, *row.OwnerID); err != nil {
+			return nil, err
+		}
+	}
+	return s.files.root.Open(getFilePath(actor.TenantID, row.FileID))
+}

@@ -1,0 +1,52 @@
+// Package team manages a tenant's users, groups and permissions. Every operation is for admins.
+package team
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"sealsheet/server/internal/access"
+	"sealsheet/server/internal/apperror"
+	"sealsheet/server/internal/changefeed"
+	"sealsheet/server/internal/database"
+)
+
+// Service holds the dependencies of the team operations.
+type Service struct {
+	DB   *database.DB
+	Feed *changefeed.Feed
+}
+
+// writeAsAdmin runs an edit under the tenant's clock lock, which serialises all team changes.
+func (s *Service) writeAsAdmin(ctx context.Context, actor access.Actor, write func(tx *changefeed.Tx) error) error {
+	if err := access.RequireActiveAdmin(actor); err != nil {
+		return err
+	}
+	return s.Feed.Write(ctx, actor.TenantID, write)
+}
+
+// NormalizeName trims a name that a user typed, and refuses one that is then empty.
+func NormalizeName(propertyName, value string) (string, error) {
+	name := strings.TrimSpace(value)
+	if name == "" {
+		return "", apperror.New(apperror.CodeInvalidRequest, "%s must not be blank", propertyName)
+	}
+	return name, nil
+}
+
+// subtractIDs returns the ids that are not in excludedIDs.
+func subtractIDs(ids, excludedIDs []uuid.UUID) []uuid.UUID {
+	isExcluded := make(map[uuid.UUID]bool, len(excludedIDs))
+	for _, id := range excludedIDs {
+		isExcluded[id] = true
+	}
+	remainingIDs := []uuid.UUID{}
+	for _, id := range ids {
+		if !isExcluded[id] {
+			remainingIDs = append(remainingIDs, id)
+		}
+	}
+	return remainingIDs
+}
