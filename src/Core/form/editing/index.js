@@ -1,4 +1,5 @@
-export { MAX_DECIMAL_PLACES } from '../formula/decimal';
+export const MAX_FORM_NAME_LENGTH = 120;
+
 export { LOOKUP_TARGET_TYPES } from '../lookups';
 export { listAllFields } from '../schema';
 export {

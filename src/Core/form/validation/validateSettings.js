@@ -1,4 +1,4 @@
-import { parseAnswer } from '../answers';
+import { isValueEmpty, parseAnswer } from '../answers';
 import { FIELD_TYPES } from '../fieldTypes';
 import { LOOKUP_TARGET_TYPES } from '../lookups';
 import { parseNumberInput } from '../numberInput';
@@ -83,14 +83,19 @@ const validateColumns = ({ columns }) => {
     : [{ property, code: 'columnsMissing' }];
 };
 
-const isDefaultValid = field => {
+const validateDefault = field => {
+  const property = 'defaultValue';
   const { type, value } = field.defaultValue;
   const fieldType = FIELD_TYPES[field.type];
-  if (type !== 'fixed') {
-    return fieldType.defaultTypes.includes(type);
+  if (type === 'fixed' && isValueEmpty(field, value)) {
+    return [{ property, code: 'defaultMissing' }];
   }
   const answer = parseAnswer(field, value);
-  return answer !== undefined && !fieldType.validate(field, answer);
+  const isValid =
+    type === 'fixed'
+      ? answer !== undefined && !fieldType.validate(field, answer)
+      : fieldType.defaultTypes.includes(type);
+  return isValid ? [] : [{ property, code: 'defaultInvalid' }];
 };
 
 const VALIDATORS_BY_TYPE = {
@@ -110,7 +115,7 @@ export const validateSettings = (field, siblings) => {
   const problems = (VALIDATORS_BY_TYPE[field.type] ?? []).flatMap(validate =>
     validate(field, siblings),
   );
-  return problems.length === 0 && field.defaultValue && !isDefaultValid(field)
-    ? [{ property: 'defaultValue', code: 'defaultInvalid' }]
+  return problems.length === 0 && field.defaultValue
+    ? validateDefault(field)
     : problems;
 };

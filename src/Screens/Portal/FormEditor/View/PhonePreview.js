@@ -1,0 +1,131 @@
+import { useDeferredValue, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '../../../../Components/Button';
+import FormRenderer from '../../../../Components/FormFields/FormRenderer';
+import Text from '../../../../Components/Text';
+import TouchDensity from '../../../../Components/TouchDensity';
+import { usePlatform } from '../../../../Context/PlatformContext';
+import { createInitialValues } from '../../../../Core/form';
+import useToast from '../../../../Hooks/useToast';
+import { makeStyles } from '../../../../Themes';
+import { useEditor } from '../EditorContext';
+
+const PreviewForm = ({ schema, selectedFieldId, onReset }) => {
+  const { t } = useTranslation('editor');
+  const styles = useStyles();
+  const { clock } = usePlatform();
+  const { showToast } = useToast();
+  const rendererRef = useRef(null);
+  const [values, setValues] = useState(() =>
+    createInitialValues(schema, { nowMs: clock.now() }),
+  );
+
+  const handleCheck = () => {
+    if (rendererRef.current.validate()) {
+      showToast(t('preview.valid'));
+    }
+  };
+
+  return (
+    <>
+      <FormRenderer
+        ref={rendererRef}
+        schema={schema}
+        values={values}
+        onChange={setValues}
+        selectedFieldId={selectedFieldId}
+      />
+      <View style={styles.footer}>
+        <Button
+          variant="outline"
+          title={t('preview.reset')}
+          onPress={onReset}
+          style={styles.button}
+        />
+        <Button
+          title={t('preview.check')}
+          onPress={handleCheck}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+};
+
+/** The edited form in the phone's own components. Its answers are never stored. */
+const PhonePreview = () => {
+  const { t } = useTranslation('editor');
+  const styles = useStyles();
+  const { content, selection } = useEditor();
+  const schema = useDeferredValue(content.schema);
+  const [resetCount, setResetCount] = useState(0);
+  // Defaults apply when a form is started, so changing one restarts the preview.
+  const defaults = schema.fields
+    .map(field => field.defaultValue)
+    .filter(Boolean);
+
+  return (
+    <View role="region" aria-label={t('preview.title')} style={styles.pane}>
+      <View style={styles.phone}>
+        <View style={styles.header}>
+          <Text
+            variant="header"
+            color="onHeader"
+            align="center"
+            numberOfLines={1}
+          >
+            {content.name}
+          </Text>
+          <Text variant="captionSmall" color="onHeaderSecondary" align="center">
+            {t('preview.subtitle')}
+          </Text>
+        </View>
+        <TouchDensity>
+          <PreviewForm
+            key={JSON.stringify([resetCount, defaults])}
+            schema={schema}
+            selectedFieldId={(selection?.table ?? selection?.field)?.id}
+            onReset={() => setResetCount(resetCount + 1)}
+          />
+        </TouchDensity>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors, spacing, sizes }) => ({
+  pane: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.md,
+  },
+  phone: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 376,
+    maxHeight: 820,
+    borderRadius: 36,
+    borderWidth: 8,
+    borderColor: colors.inverseSurface,
+    backgroundColor: colors.background,
+    overflow: 'hidden',
+  },
+  header: {
+    padding: spacing.md,
+    paddingTop: spacing.lg,
+    backgroundColor: colors.header,
+  },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderTopWidth: sizes.borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  button: { flexGrow: 1, flexShrink: 1 },
+}));
+
+export default PhonePreview;
