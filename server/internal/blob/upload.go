@@ -37,7 +37,7 @@ func (s *Service) storePart(ctx context.Context, actor access.Actor, blobID uuid
 		return api.BlobStatus{}, err
 	}
 	if row.UploaderID != actor.UserID || row.SizeBytes != partRange.TotalBytes {
-		return api.BlobStatus{}, newConflictError(blobID)
+		return api.BlobStatus{}, NewConflictError(blobID)
 	}
 	if partRange.End() > row.ReceivedBytes {
 		if err := access.RequireActiveTenant(actor); err != nil {
@@ -133,7 +133,7 @@ func (s *Service) appendPart(ctx context.Context, tenantID, blobID, fileID uuid.
 	}
 	isStored, err := s.files.isPartStored(part, filePath)
 	if err == nil && !isStored {
-		err = newConflictError(blobID)
+		err = NewConflictError(blobID)
 	}
 	return previousBytes, err
 }
@@ -144,6 +144,7 @@ func NewOffsetError(partRange Range, receivedBytes int64) error {
 		WithDetail("receivedBytes", receivedBytes)
 }
 
-func newConflictError(blobID uuid.UUID) error {
+// NewConflictError refuses content that differs from the stored blob.
+func NewConflictError(blobID uuid.UUID) error {
 	return apperror.New(apperror.CodeIDConflict, "blobId %s exists with different content", blobID)
 }

@@ -29,7 +29,7 @@ func NewRouter(services Services) (http.Handler, error) {
 	})
 
 	// The validator buffers the body, so the size limit and authentication come before it.
-	MountOperations(router.With(contract.LimitBody, h.authenticateOperation(contract), contract.ValidateRequest), h)
+	mountOperations(router.With(contract.LimitBody, h.authenticateOperation(contract), contract.ValidateRequest), h)
 	router.With(h.authenticate).Put("/blobs/{id}", h.uploadBlob)
 	router.With(h.authenticate).Get("/blobs/{id}", h.downloadBlob)
 	router.Get("/notifications", h.openNotificationSocket)
@@ -40,8 +40,8 @@ func NewRouter(services Services) (http.Handler, error) {
 	return router, nil
 }
 
-// MountOperations replaces the generated error handlers, which would send raw errors to the client.
-func MountOperations(router chi.Router, operations api.StrictServerInterface) {
+// mountOperations replaces the generated error handlers, which would send raw errors to the client.
+func mountOperations(router chi.Router, operations api.StrictServerInterface) {
 	strictHandler := api.NewStrictHandlerWithOptions(operations, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,
 		ResponseErrorHandlerFunc: WriteError,
