@@ -1,6 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getTitle, isSchemaSupported } from '../Core/form';
-import { selectFormVersions, selectRecordsById } from './selectors';
+import { compareText } from '../Core/format';
+import {
+  selectForms,
+  selectFormVersions,
+  selectHasPermission,
+  selectRecordsById,
+  selectTasks,
+} from './selectors';
 
 /** Maps each form id to the schema of its latest version, if this app supports it. */
 const selectLatestSchemas = createSelector(
@@ -27,3 +34,17 @@ export const selectTaskDescriber = createSelector(
     };
   },
 );
+
+const canManageTasks = (state, formId) =>
+  selectHasPermission(state, 'submissions', formId, 'manage');
+
+/** Returns the published forms that the user may assign, by name. Compare results with `shallowEqual`. */
+export const selectAssignableForms = state =>
+  selectForms(state)
+    .filter(form => form.status === 'published' && !form.isUnreadable)
+    .filter(form => canManageTasks(state, form.id))
+    .sort((first, second) => compareText(first.name, second.name));
+
+/** Returns the tasks that the user may edit. Compare results with `shallowEqual`. */
+export const selectManagedTasks = state =>
+  selectTasks(state).filter(task => canManageTasks(state, task.formId));

@@ -6,7 +6,7 @@ import { makeStyles } from '../../Themes';
 import { contentColumn } from '../Phone/contentColumn';
 import FieldView from './FieldView';
 import { useFormContext } from './FormContext';
-import { isPrefillable } from './prefill';
+import { isPrefillable } from '../../Core/tasks/prefill';
 import useGuardedChange from './useGuardedChange';
 
 const SCROLL_MARGIN = 12;
@@ -37,13 +37,11 @@ const FieldList = ({
 
   const scrollToField = useCallback(
     fieldId =>
-      fieldNodes
-        .get(fieldId)
-        ?.measureLayout(contentRef.current, (_x, y) =>
-          scrollViewRef.current?.scrollTo({
-            y: Math.max(y - SCROLL_MARGIN, 0),
-          }),
-        ),
+      fieldNodes.get(fieldId)?.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(y - SCROLL_MARGIN, 0),
+        }),
+      ),
     [fieldNodes],
   );
   useEffect(() => {

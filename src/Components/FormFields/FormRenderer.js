@@ -11,7 +11,7 @@ import { applyChange, evaluateForm } from '../../Core/form';
 import FieldList from './FieldList';
 import { FormContext } from './FormContext';
 import FormProgress from './Parts/FormProgress';
-import { createPrefillSchema } from './prefill';
+import { createPrefillSchema } from '../../Core/tasks/prefill';
 import useMemoryAttachments from './useMemoryAttachments';
 
 const NO_CONTACTS = [];

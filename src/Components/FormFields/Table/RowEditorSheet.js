@@ -5,7 +5,7 @@ import Button from '../../Button';
 import IconButton from '../../IconButton';
 import Sheet from '../../Phone/Sheet';
 import { useFormContext } from '../FormContext';
-import { isPrefillable } from '../prefill';
+import { isPrefillable } from '../../../Core/tasks/prefill';
 import useGuardedChange from '../useGuardedChange';
 
 /** Edits one row. Each keystroke changes the form, so closing the sheet or killing the app loses nothing. */

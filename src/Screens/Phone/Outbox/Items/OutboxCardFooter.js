@@ -56,6 +56,13 @@ const OutboxCardFooter = ({ item, actions }) => {
       },
     );
   }
+  if (state === 'draft' && cause) {
+    return renderFooter(
+      <Text variant="captionStrong" color="warning">
+        {cause}
+      </Text>,
+    );
+  }
   if (state !== 'queued') {
     return null;
   }

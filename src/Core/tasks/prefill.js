@@ -7,6 +7,9 @@ const makeOptional = field => ({
   ...field,
   required: false,
   requiredIf: undefined,
+  // "Today" and "now" mean the time of the visit, so the phone fills them in.
+  defaultValue:
+    field.defaultValue?.type === 'fixed' ? field.defaultValue : undefined,
   columns: field.columns?.map(makeOptional),
 });
 
