@@ -20,6 +20,7 @@ import {
 } from '../../src/Redux/selectors';
 import { createFakeClock } from '../fakes/createFakeClock';
 import { createFakeDisk } from '../fakes/createFakeDisk';
+import { exportDatabaseImages } from '../fakes/createFakeSqliteDriver';
 import { createNodePlatform } from '../fakes/createNodePlatform';
 import { waitUntil } from './waitUntil';
 
@@ -159,3 +160,32 @@ export const startTestPhone = async ({
   await launchApp({});
   return phone;
 };
+
+/** Returns bytes that stand in for a photo, and that a search for `text` finds. */
+export const createPhoto = text => new TextEncoder().encode(text);
+
+/** Returns an interceptor that leaves each request with `prefix` unanswered until `release`. */
+export const createRequestGate = prefix => {
+  const gate = { heldCount: 0 };
+  const released = new Promise(resolve => {
+    gate.release = resolve;
+  });
+  gate.intercept = async ({ request, forward }) => {
+    if (request.startsWith(prefix)) {
+      gate.heldCount += 1;
+      await released;
+    }
+    return forward();
+  };
+  return gate;
+};
+
+/** Returns everything on a phone's disk but its keychain, as text. */
+export const readDiskText = disk =>
+  [
+    ...[...disk.files].flatMap(([path, chunks]) => [path, ...chunks]),
+    ...exportDatabaseImages(disk).values(),
+    ...disk.preferenceItems.values(),
+  ]
+    .map(content => Buffer.from(content).toString())
+    .join('\n');

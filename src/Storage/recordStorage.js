@@ -1,15 +1,10 @@
+import { splitIntoChunks } from '../Core/splitIntoChunks';
+
 // 900 parameters a statement, below the 999 that every SQLite build accepts.
 const ROWS_PER_STATEMENT = 300;
 
-const splitIntoChunks = rows =>
-  Array.from(
-    { length: Math.ceil(rows.length / ROWS_PER_STATEMENT) },
-    (_, index) =>
-      rows.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
-  );
-
 const buildUpsertStatements = (type, records) =>
-  splitIntoChunks(records).map(chunk => [
+  splitIntoChunks(records, ROWS_PER_STATEMENT).map(chunk => [
     `INSERT OR REPLACE INTO records (type, id, json)
      VALUES ${chunk.map(() => '(?, ?, ?)').join(', ')}`,
     chunk.flatMap(record => [type, record.id, JSON.stringify(record)]),

@@ -7,7 +7,8 @@ import {
 } from '../../Core/crypto';
 
 /**
- * Encrypts and uploads `source` one segment at a time.
+ * Encrypts and uploads `source` one segment at a time. Each call uses fresh
+ * nonces, so a retry needs a new `blobId`.
  *
  * @param {object} options
  * @param {string} options.blobId

@@ -55,6 +55,15 @@ export const requireDraft = (drafts, id) => {
   return drafts.get(id);
 };
 
+/** Removes a submitted or deleted draft from memory, with its pending write. */
+export const finishDraft =
+  draft =>
+  (dispatch, getState, { platform: { clock }, services: { drafts } }) => {
+    clock.clearTimeout(draft.timer);
+    draft.isFinished = true;
+    drafts.delete(draft.row.id);
+  };
+
 /** Runs `write` after the earlier writes of the same draft. */
 export const enqueueWrite = (draft, write) => {
   const result = draft.lastWrite.then(write);

@@ -9,6 +9,7 @@ import {
   changeDraftContent,
   decryptDraftContent,
   enqueueWrite,
+  finishDraft,
   flushDraft,
   registerDraft,
   requireDraft,
@@ -149,8 +150,7 @@ export const deleteOutboxItem =
         await dispatch(deleteItems([id]));
       }
       if (draft) {
-        draft.isFinished = true;
-        drafts.delete(id);
+        dispatch(finishDraft(draft));
       }
     };
     await (draft ? enqueueWrite(draft, deleteItem) : deleteItem());

@@ -11,7 +11,12 @@ import { selectStoredOutboxItem, selectUser } from '../../Redux/selectors';
 import { QUEUED_CHANGES } from '../outbox/outboxItems';
 import { processOutbox } from '../outbox/scheduler';
 import { requireAttachmentCount } from './attachments';
-import { enqueueWrite, requireDraft, writeDraftRow } from './draftWriter';
+import {
+  enqueueWrite,
+  finishDraft,
+  requireDraft,
+  writeDraftRow,
+} from './draftWriter';
 
 const buildPlaintext = ({ schema, content }, now) => {
   const { correction } = content;
@@ -39,7 +44,7 @@ const buildPlaintext = ({ schema, content }, now) => {
 
 const enqueueSubmission =
   draft =>
-  async (dispatch, getState, { platform, services: { cipher, drafts } }) => {
+  async (dispatch, getState, { platform, services: { cipher } }) => {
     const plaintext = buildPlaintext(draft, platform.clock.now());
     const { values } = plaintext;
     const blobIds = listAttachments(draft.schema, values).map(
@@ -66,8 +71,7 @@ const enqueueSubmission =
         blobIds,
       }),
     );
-    draft.isFinished = true;
-    drafts.delete(draft.row.id);
+    dispatch(finishDraft(draft));
     dispatch(processOutbox());
   };
 

@@ -1,0 +1,346 @@
+/** @jest-environment node */
+import { registerPhoneFixture } from '../../../dev/testing/phoneFixture';
+import {
+  readStoredPhotos,
+  readStoredSubmissions,
+} from '../../../dev/testing/readStoredSubmissions';
+import { createPhoto, createResponse } from '../../../dev/testing/testPhone';
+import { waitUntil } from '../../../dev/testing/waitUntil';
+import { generateTenantKey } from '../../Core/crypto';
+import {
+  selectForms,
+  selectIsSessionExpired,
+  selectOutboxItems,
+  selectSessionStatus,
+  selectSignOutReason,
+  selectUnsentCount,
+} from '../../Redux/selectors';
+import { readRecords } from '../../Storage/recordStorage';
+import { openDraft } from '../drafts';
+import { sendOutboxNow } from '../outbox';
+import { syncNow } from '../sync';
+import {
+  changePassword,
+  readTenantKey,
+  renewSession,
+  signIn,
+  signOut,
+  startApp,
+  unlock,
+} from '.';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const NEW_PASSWORD = 'another long password';
+
+const setUp = registerPhoneFixture();
+
+const readKeychainText = phone => [...phone.disk.secureItems.values()].join();
+
+const waitForStatus = (phone, status) =>
+  waitUntil(() => phone.select(selectSessionStatus) === status);
+
+const changePasswordElsewhere = async ({ member, startPhone }) => {
+  const otherPhone = await startPhone(member);
+  await otherPhone.dispatch(
+    changePassword({
+      currentPassword: member.password,
+      newPassword: NEW_PASSWORD,
+    }),
+  );
+};
+
+const revokeDevice = async ({ tenant, member }) => {
+  const { devices } = await tenant.api.devices.listDevices(member.id);
+  await tenant.api.devices.revokeDevice(devices[0].id);
+};
+
+const deactivateUser = ({ tenant, member }) =>
+  tenant.api.users.deactivateUser(member.id);
+
+describe('sign-in and unlock', () => {
+  test('a wrong password is refused', async () => {
+    const { member, startPhone } = await setUp();
+    const phone = await startPhone();
+    await expect(
+      phone.dispatch(
+        signIn({ email: member.email, password: 'wrong password' }),
+      ),
+    ).rejects.toMatchObject({ code: 'invalid_credentials' });
+    expect(phone.select(selectSessionStatus)).toBe('signedOut');
+  });
+
+  test('no password is sent over HTTP unless the build allows it', async () => {
+    const { member, startPhone } = await setUp();
+    const phone = await startPhone();
+    phone.platform.config.isHttpAllowed = false;
+    await expect(phone.dispatch(signIn(member))).rejects.toMatchObject({
+      code: 'https_required',
+    });
+    expect(phone.requests).toEqual([]);
+  });
+
+  test("another tenant's key is refused and not stored", async () => {
+    const { member, startPhone } = await setUp();
+    const phone = await startPhone();
+    const key = generateTenantKey(phone.platform.crypto);
+    await phone.dispatch(signIn(member));
+
+    await expect(phone.dispatch(unlock({ key }))).rejects.toMatchObject({
+      code: 'key_mismatch',
+    });
+    expect(phone.select(selectSessionStatus)).toBe('locked');
+    expect(readKeychainText(phone)).not.toContain(key);
+  });
+
+  test('a stored key that fails keyCheck is deleted', async () => {
+    const { phone } = await setUp();
+    const key = generateTenantKey(phone.platform.crypto);
+    const item = `tenantKey.${phone.services.accountId}`;
+    phone.disk.secureItems.set(item, JSON.stringify({ key }));
+
+    await phone.restart();
+
+    expect(phone.select(selectSessionStatus)).toBe('locked');
+    expect(readKeychainText(phone)).not.toContain(key);
+  });
+
+  test('the app starts offline with its forms', async () => {
+    const { phone } = await setUp();
+    phone.setOnline(false);
+    await phone.restart();
+    expect(phone.select(selectSessionStatus)).toBe('ready');
+    expect(phone.select(selectForms)).toMatchObject([
+      { name: 'Service report' },
+    ]);
+  });
+
+  test('a start that fails deletes nothing and can be retried', async () => {
+    const { phone } = await setUp();
+    jest
+      .spyOn(phone.platform.secureStorage, 'getItem')
+      .mockRejectedValueOnce(new Error('locked'));
+    await phone.dispatch(startApp());
+    expect(phone.select(selectSessionStatus)).toBe('startFailed');
+    await phone.dispatch(startApp());
+    expect(phone.select(selectSessionStatus)).toBe('ready');
+  });
+
+  test('neither Redux nor any request holds the key', async () => {
+    const { member, form, startPhone } = await setUp();
+    const phone = await startPhone();
+    const sentTexts = [];
+    phone.interceptRequests(({ config, forward }) => {
+      sentTexts.push(
+        JSON.stringify([config.data, config.params, config.headers]),
+      );
+      return forward();
+    });
+    await phone.signIn(member);
+    await phone.waitForState(await phone.submitForm(form.id), 'sent');
+
+    expect(sentTexts.join()).not.toContain(member.key);
+    expect(JSON.stringify(phone.getState())).not.toContain(member.key);
+  });
+
+  test.each([false, true])(
+    'the portal persists the key only if isRemembered is %p',
+    async isRemembered => {
+      const { member, startPhone } = await setUp();
+      const portal = await startPhone(null, { kind: 'portal' });
+      const setItem = jest.spyOn(portal.platform.secureStorage, 'setItem');
+      await portal.dispatch(signIn(member));
+      await portal.dispatch(unlock({ key: member.key, isRemembered }));
+
+      const persistenceByItem = new Map(
+        setItem.mock.calls.map(([item, , { isPersistent }]) => [
+          item,
+          isPersistent,
+        ]),
+      );
+      expect([...persistenceByItem.values()]).toEqual([
+        isRemembered,
+        isRemembered,
+      ]);
+    },
+  );
+
+  test('an admin reads the key only with the right password', async () => {
+    const { tenant } = await setUp();
+    const readKey = password =>
+      tenant.app.dispatch(readTenantKey({ password }));
+    await expect(readKey('wrong password')).rejects.toMatchObject({
+      code: 'wrong_password',
+    });
+    expect(await readKey(tenant.admin.password)).toBe(tenant.key);
+  });
+});
+
+describe('expired token', () => {
+  const setUpExpired = async () => {
+    const context = await setUp();
+    const { phone, form } = context;
+    await changePasswordElsewhere(context);
+    const ids = [await phone.submitForm(form.id)];
+    await waitUntil(() => phone.select(selectIsSessionExpired));
+    while (ids.length < 6) {
+      ids.push(await phone.submitForm(form.id));
+    }
+    return { ...context, ids };
+  };
+
+  test('offline work goes on, and key and data stay', async () => {
+    const { phone, member } = await setUpExpired();
+    await phone.restart();
+    await waitUntil(() => phone.select(selectIsSessionExpired));
+    await phone.dispatch(sendOutboxNow());
+
+    expect(phone.select(selectSessionStatus)).toBe('ready');
+    expect(phone.select(selectOutboxItems).map(item => item.state)).toEqual(
+      Array(6).fill('queued'),
+    );
+    expect(readKeychainText(phone)).toContain(member.key);
+  });
+
+  test('all six queued submissions arrive after the password is entered', async () => {
+    const { phone, tenant, ids } = await setUpExpired();
+    await phone.dispatch(renewSession({ password: NEW_PASSWORD }));
+    await waitUntil(() => phone.select(selectUnsentCount) === 0);
+
+    const stored = await readStoredSubmissions(tenant.app);
+    expect(stored.map(({ id }) => id).sort()).toEqual(ids.sort());
+    expect(phone.select(selectIsSessionExpired)).toBe(false);
+  });
+
+  test('another user on the phone neither sees nor sends them', async () => {
+    const { phone, tenant, member } = await setUpExpired();
+    await phone.signIn(tenant.admin);
+    await phone.dispatch(sendOutboxNow());
+    expect(phone.select(selectOutboxItems)).toEqual([]);
+    expect(await readStoredSubmissions(tenant.app)).toEqual([]);
+
+    await phone.signIn({ ...member, password: NEW_PASSWORD });
+    await phone.dispatch(sendOutboxNow());
+    expect(await readStoredSubmissions(tenant.app)).toMatchObject(
+      Array(6).fill({ userId: member.id }),
+    );
+  });
+
+  test('a 401 that is not from our server does not expire the session', async () => {
+    const { phone } = await setUp();
+    phone.interceptRequests(() => createResponse(401, '<h1>Hotel Wi-Fi</h1>'));
+    await phone.dispatch(syncNow());
+    expect(phone.select(selectIsSessionExpired)).toBe(false);
+  });
+
+  test('a token in use is renewed after a day', async () => {
+    const { phone } = await setUp();
+    expect(phone.requests).not.toContain('POST /auth/renew');
+    phone.controls.setActive(false);
+    await phone.clock.advance(DAY_MS);
+    phone.controls.setActive(true);
+
+    await waitUntil(() => phone.services.session.renewAt > phone.clock.now());
+    expect(phone.requests).toContain('POST /auth/renew');
+  });
+});
+
+describe.each([
+  ['revoked device', revokeDevice, async () => {}],
+  [
+    'deactivated user',
+    deactivateUser,
+    ({ tenant, member }) => tenant.api.users.reactivateUser(member.id),
+  ],
+])('%s', (_, revokeAccess, restoreAccess) => {
+  const setUpRevoked = async () => {
+    const context = await setUp();
+    const { phone, form } = context;
+    await phone.waitForState(await phone.submitForm(form.id), 'sent');
+    phone.setOnline(false);
+    const queuedId = await phone.submitForm(form.id, {
+      photos: [createPhoto('boiler')],
+    });
+    const draftId = await phone.fillDraft(form.id, {
+      customer: 'Typed just now',
+    });
+    await revokeAccess(context);
+    phone.setOnline(true);
+    await waitForStatus(phone, 'signedOut');
+    return { ...context, queuedId, draftId };
+  };
+
+  test('key, token and cache are deleted', async () => {
+    const { phone } = await setUpRevoked();
+    const [databaseName] = phone.disk.databases.keys();
+    const database = await phone.platform.sqlite.openDatabase(databaseName);
+
+    expect(phone.select(selectSignOutReason)).toBe('session_revoked');
+    expect(readKeychainText(phone)).toBe('');
+    expect(phone.select(selectForms)).toEqual([]);
+    expect(await readRecords(database, 'form')).toEqual([]);
+  });
+
+  test('only unsent work returns after sign-in and unlock', async () => {
+    const context = await setUpRevoked();
+    const { phone, member, tenant, queuedId, draftId } = context;
+    await restoreAccess(context);
+    await phone.signIn(member);
+    await phone.waitForState(queuedId, 'sent');
+
+    const [, resent] = await readStoredSubmissions(tenant.app);
+    expect(await readStoredPhotos(tenant.app, resent)).toEqual([
+      createPhoto('boiler'),
+    ]);
+    expect((await phone.dispatch(openDraft(draftId))).values.customer).toBe(
+      'Typed just now',
+    );
+    expect(phone.select(selectOutboxItems)).toHaveLength(2);
+  });
+
+  test('an open phone learns of it without a pull', async () => {
+    const context = await setUp({ isLive: true });
+    await waitUntil(() => context.phone.getState().sync.notificationCount > 0);
+    await revokeAccess(context);
+    await waitForStatus(context.phone, 'signedOut');
+    expect(readKeychainText(context.phone)).toBe('');
+  });
+});
+
+describe('sign-out', () => {
+  test('counts unsent items, then wipes key and data while offline', async () => {
+    const { phone, form } = await setUp();
+    phone.setOnline(false);
+    await phone.submitForm(form.id, { photos: [createPhoto('boiler')] });
+    expect(phone.select(selectUnsentCount)).toBe(1);
+
+    await phone.dispatch(signOut());
+
+    const { secureItems, databases, files } = phone.disk;
+    expect([secureItems.size, databases.size, files.size]).toEqual([0, 0, 0]);
+    expect(phone.select(selectOutboxItems)).toEqual([]);
+    expect(phone.clock.getPendingDelaysMs()).toEqual([]);
+  });
+
+  test('ends the session on the server', async () => {
+    const { phone, tenant, member } = await setUp();
+    await phone.dispatch(signOut());
+    const listDevices = async () =>
+      (await tenant.api.devices.listDevices(member.id)).devices;
+    await waitUntil(async () => (await listDevices()).length === 0);
+    expect(phone.select(selectSessionStatus)).toBe('signedOut');
+  });
+
+  test('while locked it keeps the unsent work', async () => {
+    const context = await setUp();
+    const { phone, form, member } = context;
+    await revokeDevice(context);
+    const id = await phone.submitForm(form.id);
+    await waitForStatus(phone, 'signedOut');
+    await phone.dispatch(signIn(member));
+
+    await phone.dispatch(signOut());
+    await phone.signIn(member);
+
+    expect(await phone.waitForState(id, 'sent')).toMatchObject({ id });
+  });
+});
