@@ -12,6 +12,7 @@ const EmptyState = ({
   message,
   action,
   isCompact,
+  headingLevel = 2,
   style,
 }) => {
   const styles = useStyles();
@@ -23,7 +24,7 @@ const EmptyState = ({
         <Text
           variant={isCompact ? 'bodyLargeStrong' : 'title'}
           align="center"
-          headingLevel={2}
+          headingLevel={headingLevel}
         >
           {title}
         </Text>

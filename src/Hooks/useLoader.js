@@ -37,8 +37,8 @@ const useLoader = (load, reloadKey) => {
     );
     try {
       updateResult({ data: await currentLoad(), error: null });
-    } catch (error) {
-      updateResult({ error });
+    } catch (loadError) {
+      updateResult({ error: loadError });
     }
   }, []);
 

@@ -1,0 +1,10 @@
+/** Resolves to one `AuditEventPage`, newest first. Null filters and a null `cursor` are omitted. */
+export const loadAuditEvents =
+  ({ cursor, limit, action, actorId }) =>
+  (dispatch, getState, { services }) =>
+    services.api.audit.listAuditEvents({
+      limit,
+      cursor: cursor ?? undefined,
+      action: action ?? undefined,
+      actorId: actorId ?? undefined,
+    });
