@@ -81,11 +81,10 @@ func (c *Client) Send(t testing.TB, method, path string, body any) *Response {
 	response, err := c.httpClient.Do(request)
 	require.NoError(t, err)
 	defer response.Body.Close()
-	return ReadResponse(t, response)
+	return readResponse(t, response)
 }
 
-// ReadResponse reads the body of response.
-func ReadResponse(t testing.TB, response *http.Response) *Response {
+func readResponse(t testing.TB, response *http.Response) *Response {
 	t.Helper()
 	body, err := io.ReadAll(response.Body)
 	require.NoError(t, err)

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"fmt"
 	"net/http"
 	"net/url"
 	"testing"
@@ -101,4 +102,11 @@ func (c *Client) UploadBlob(t testing.TB) uuid.UUID {
 	blobID := uuid.New()
 	c.Send(t, http.MethodPut, "/blobs/"+blobID.String(), NewBlobContent(BlobBytes)).RequireStatus(t, http.StatusOK)
 	return blobID
+}
+
+// SendBlobPart uploads content[start:end] as one part of the blob.
+func (c *Client) SendBlobPart(t testing.TB, blobID uuid.UUID, content []byte, start, end int) *Response {
+	t.Helper()
+	contentRange := fmt.Sprintf("bytes %d-%d/%d", start, end-1, len(content))
+	return c.WithHeader("Content-Range", contentRange).Send(t, http.MethodPut, "/blobs/"+blobID.String(), content[start:end])
 }

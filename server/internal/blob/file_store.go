@@ -25,6 +25,8 @@ const (
 // A file's path is <tenantId>/<first two digits of fileId>/<fileId>.
 type fileStore struct {
 	root *os.Root
+	// copyToFile performs every write to a file, so that a test can make it fail.
+	copyToFile func(file io.Writer, source io.Reader, byteCount int64) (int64, error)
 }
 
 func openFileStore(directory string) (*fileStore, error) {
@@ -35,7 +37,7 @@ func openFileStore(directory string) (*fileStore, error) {
 	if err != nil {
 		return nil, fmt.Errorf("open BLOB_DIRECTORY: %w", err)
 	}
-	return &fileStore{root: root}, nil
+	return &fileStore{root: root, copyToFile: io.CopyN}, nil
 }
 
 func getFilePath(tenantID, fileID uuid.UUID) string {
@@ -57,7 +59,7 @@ func (s *fileStore) stagePart(partRange Range, body io.Reader) (*stagedPart, err
 		return nil, err
 	}
 	part := &stagedPart{Range: partRange, file: file, path: temporaryPath}
-	_, err = io.CopyN(file, body, partRange.Length)
+	_, err = s.copyToFile(file, body, partRange.Length)
 	if err == nil && partRange.Start == 0 {
 		// The first part is moved, not copied, so its slow flush happens before the row is locked.
 		err = file.Sync()
@@ -86,7 +88,7 @@ func (s *fileStore) commitPart(part *stagedPart, filePath string) error {
 	}
 	defer file.Close()
 	source := io.NewSectionReader(part.file, 0, part.Length)
-	if _, err := io.Copy(io.NewOffsetWriter(file, part.Start), source); err != nil {
+	if _, err := s.copyToFile(io.NewOffsetWriter(file, part.Start), source, part.Length); err != nil {
 		return err
 	}
 	return file.Sync()

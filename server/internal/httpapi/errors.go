@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -74,6 +75,8 @@ func classifyError(err error) *apperror.Error {
 		return apperror.New(apperror.CodePayloadTooLarge, "request body exceeds the limit of %d bytes", sizeError.Limit)
 	}
 	switch {
+	case errors.Is(err, context.Canceled):
+		return apperror.New(apperror.CodeRequestTimeout, "the client closed the connection")
 	case database.IsInvalidValue(err):
 		return apperror.New(apperror.CodeInvalidRequest, "a value is out of range or contains a NUL character")
 	case database.IsDiskFull(err):

@@ -56,7 +56,7 @@ func (h *handler) observeRequest(next http.Handler) http.Handler {
 func (h *handler) logRequest(r *http.Request, observed *observedResponse, duration time.Duration) {
 	level := slog.LevelDebug
 	switch {
-	case observed.status >= http.StatusInternalServerError && r.Context().Err() == nil:
+	case observed.status >= http.StatusInternalServerError:
 		level = slog.LevelError
 	case observed.status >= http.StatusBadRequest:
 		level = slog.LevelInfo
