@@ -133,9 +133,25 @@ test('suggestions match the word at the cursor and replace all of it', () => {
     field,
   ]);
 
-  expect(getFormulaSuggestions(schema, { field }, 7)).toMatchObject({
-    startIndex: 4,
-    endIndex: 9,
-    suggestions: [{ text: 'parts.amount' }],
-  });
+  expect(getFormulaSuggestions(schema, { field }, 7)).toEqual([
+    { type: 'key', text: 'parts.amount', startIndex: 4, endIndex: 9 },
+  ]);
 });
+
+test.each(['price', 'price * 2', 'round(price)'])(
+  'only operators are suggested after %s',
+  formula => {
+    const field = createCalculation('total', formula);
+    const schema = createSchema([
+      createField('number', 'price'),
+      createField('number', 'unit_price'),
+      field,
+    ]);
+
+    const actual = getFormulaSuggestions(schema, { field }, formula.length);
+
+    expect(new Set(actual.map(({ type }) => type))).toEqual(
+      new Set(['operator']),
+    );
+  },
+);

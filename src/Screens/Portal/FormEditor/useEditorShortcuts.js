@@ -1,19 +1,20 @@
 import { useEffect } from 'react';
 
-/** Binds Ctrl or Cmd with S, Z, Shift+Z and Y. Text inputs keep their own undo. */
+/** Binds Ctrl or Cmd with S, Z, Shift+Z and Y. Inputs in a dialog keep their own undo. */
 const useEditorShortcuts = ({ onSave, onUndo, onRedo }) => {
   useEffect(() => {
     const handleKeyDown = event => {
-      const { ctrlKey, metaKey, shiftKey, target } = event;
-      if (!(ctrlKey || metaKey) || target.closest('[aria-modal="true"]')) {
+      const { ctrlKey, metaKey, altKey, shiftKey, target } = event;
+      // Windows reports AltGr, which types letters such as ż, as Ctrl with Alt.
+      if (
+        !(ctrlKey || metaKey) ||
+        altKey ||
+        target.closest('[aria-modal="true"]')
+      ) {
         return;
       }
-      const historyHandlers = target.matches('input, textarea')
-        ? {}
-        : { z: shiftKey ? onRedo : onUndo, y: onRedo };
-      const handler = { s: onSave, ...historyHandlers }[
-        event.key.toLowerCase()
-      ];
+      const handlers = { s: onSave, z: shiftKey ? onRedo : onUndo, y: onRedo };
+      const handler = handlers[event.key.toLowerCase()];
       if (handler) {
         event.preventDefault();
         handler();

@@ -27,7 +27,7 @@ const INCOMPLETE_CODES = [
  */
 const useEditorState = (initialContent, publishedSchema) => {
   const [history, setHistory] = useState(() => createHistory(initialContent));
-  const [selectedId, setSelectedId] = useState(null);
+  const [selectionRequest, setSelectionRequest] = useState({ fieldId: null });
   const [areAllProblemsShown, setAreAllProblemsShown] = useState(false);
   const content = history.present;
   const deferredSchema = useDeferredValue(content.schema);
@@ -62,8 +62,8 @@ const useEditorState = (initialContent, publishedSchema) => {
       ),
     [editContent],
   );
-  const selectField = useCallback(fieldId => {
-    setSelectedId(fieldId);
+  const selectField = useCallback((fieldId, { isLabelFocused } = {}) => {
+    setSelectionRequest({ fieldId, isLabelFocused });
     // Typing in the same input after returning to it is a new undo step.
     setHistory(current => ({ ...current, mergeKey: undefined }));
   }, []);
@@ -71,7 +71,8 @@ const useEditorState = (initialContent, publishedSchema) => {
   return {
     content,
     schema: content.schema,
-    selection: locateField(content.schema, selectedId),
+    selection: locateField(content.schema, selectionRequest.fieldId),
+    selectionRequest,
     publishedIds,
     problems,
     areAllProblemsShown,

@@ -23,7 +23,7 @@ const useFieldActions = () => {
     editSchema(current =>
       addField(current, { id, type, label, index, tableId }),
     );
-    selectField(id);
+    selectField(id, { isLabelFocused: true });
   };
 
   const handleDuplicate = field => {
@@ -34,7 +34,7 @@ const useFieldActions = () => {
       createId: () => createId(crypto),
     });
     editSchema(() => duplicatedSchema);
-    selectField(id);
+    selectField(id, { isLabelFocused: true });
   };
 
   const handleDelete = async (field, table) => {

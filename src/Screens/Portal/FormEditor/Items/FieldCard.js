@@ -39,6 +39,10 @@ const FieldCard = ({
     }
   }, [isSelected, node]);
 
+  // The settings come after all cards in tab order, so a key press moves the focus there.
+  const handlePress = event =>
+    onSelect(id, { isLabelFocused: Boolean(event.key) });
+
   return (
     <View
       ref={draggable.setNodeRef}
@@ -56,7 +60,7 @@ const FieldCard = ({
         <Touchable
           aria-label={t('editNamed', { label })}
           aria-current={isSelected}
-          onPress={() => onSelect(id)}
+          onPress={handlePress}
           onPointerDown={draggable.listeners.onPointerDown}
           style={[styles.button, isSection && styles.sectionButton]}
         >
@@ -150,7 +154,11 @@ const useStyles = makeStyles(({ colors, spacing, radii, sizes }) => ({
     outlineOffset: -2,
     userSelect: 'none',
   },
-  sectionButton: { minHeight: 36, paddingVertical: spacing.xs },
+  sectionButton: {
+    minHeight: 36,
+    alignContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   sectionLabel: { flex: 1, minWidth: 80 },
   columns: {
     flexDirection: 'row',

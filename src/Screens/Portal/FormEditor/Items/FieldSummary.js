@@ -33,8 +33,9 @@ const FieldSummary = ({ field, isSelected, isDetailShown = true }) => {
 
 const useStyles = makeStyles(({ spacing }) => ({
   summary: {
-    flex: 1,
-    minWidth: 120,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

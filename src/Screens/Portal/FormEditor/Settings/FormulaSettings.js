@@ -9,8 +9,6 @@ import { makeStyles } from '../../../../Themes';
 import { useEditor } from '../EditorContext';
 import useFieldSettings from '../useFieldSettings';
 
-const MAX_KEY_SUGGESTION_COUNT = 10;
-
 /** The formula, with the keys and functions that match the word at the cursor. */
 const FormulaSettings = ({ field, table }) => {
   const { t } = useTranslation('editor');
@@ -22,17 +20,11 @@ const FormulaSettings = ({ field, table }) => {
   const [insertion, setInsertion] = useState(null);
   const { formula } = field;
   // Until the input is used, a suggestion is appended.
-  const { startIndex, endIndex, suggestions } = getFormulaSuggestions(
+  const suggestions = getFormulaSuggestions(
     schema,
     { field, table },
     cursorIndex ?? formula.length,
   );
-  const shownSuggestions = [
-    ...suggestions
-      .filter(suggestion => suggestion.field)
-      .slice(0, MAX_KEY_SUGGESTION_COUNT),
-    ...suggestions.filter(suggestion => !suggestion.field),
-  ];
 
   useLayoutEffect(() => {
     if (insertion) {
@@ -49,7 +41,7 @@ const FormulaSettings = ({ field, table }) => {
     setCursorIndex(inputRef.current.selectionEnd);
   };
 
-  const insertSuggestion = ({ text }) => {
+  const insertSuggestion = ({ text, startIndex, endIndex }) => {
     changeSettings(
       {
         formula: formula.slice(0, startIndex) + text + formula.slice(endIndex),
@@ -78,28 +70,29 @@ const FormulaSettings = ({ field, table }) => {
           setCursorIndex(event.nativeEvent.selection.end)
         }
       />
-      {shownSuggestions.length > 0 && (
+      {suggestions.length > 0 && (
         <View
           role="group"
           aria-label={t('formula.suggestions')}
           style={styles.suggestions}
         >
-          {shownSuggestions.map(suggestion => (
+          {suggestions.map(suggestion => (
             <Touchable
               key={suggestion.text}
-              aria-label={t('formula.insert', { text: suggestion.text })}
+              aria-label={t('formula.insert', { text: suggestion.text.trim() })}
               onPress={() => insertSuggestion(suggestion)}
-              style={[styles.chip, suggestion.field && styles.keyChip]}
+              style={[styles.chip, suggestion.type === 'key' && styles.keyChip]}
             >
               <Text
                 isMono
                 variant="caption"
-                color={suggestion.field ? 'primary' : 'textSecondary'}
+                align="center"
+                color={suggestion.type === 'key' ? 'primary' : 'textSecondary'}
                 numberOfLines={1}
               >
-                {suggestion.field
-                  ? suggestion.text
-                  : t(`formula.signatures.${suggestion.text.slice(0, -1)}`)}
+                {suggestion.type === 'function'
+                  ? t(`formula.signatures.${suggestion.text.slice(0, -1)}`)
+                  : suggestion.text.trim()}
               </Text>
             </Touchable>
           ))}
@@ -113,6 +106,7 @@ const useStyles = makeStyles(({ colors, spacing, radii }) => ({
   input: { minHeight: 64 },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   chip: {
+    minWidth: 32,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FieldError from '../../../../Components/FieldError';
 import TextField from '../../../../Components/TextField';
@@ -17,8 +17,9 @@ import SettingsRow from './SettingsRow';
 /** The label and the key. A typed key is applied when its input loses the focus, if it is valid. */
 const LabelSettings = ({ field, table }) => {
   const { t } = useTranslation('editor');
-  const { schema, publishedIds } = useEditor();
+  const { schema, publishedIds, selectionRequest } = useEditor();
   const { applyEdit, getError } = useFieldSettings(field);
+  const labelInputRef = useRef(null);
   const [typedKey, setTypedKey] = useState(null);
   const typedKeyCode =
     typedKey !== null &&
@@ -28,6 +29,16 @@ const LabelSettings = ({ field, table }) => {
         key: field.key,
       })}`
     : getError('key');
+
+  useEffect(() => {
+    if (
+      selectionRequest.isLabelFocused &&
+      selectionRequest.fieldId === field.id
+    ) {
+      labelInputRef.current.focus();
+      labelInputRef.current.select();
+    }
+  }, [selectionRequest, field.id]);
 
   const handleLabelChange = label => {
     const isKeyKept = publishedIds.has(field.id);
@@ -51,6 +62,7 @@ const LabelSettings = ({ field, table }) => {
     <>
       <SettingsRow>
         <TextField
+          ref={labelInputRef}
           label={t('settings.label')}
           value={field.label}
           error={getError('label')}
