@@ -91,8 +91,8 @@
  *
  * @typedef {object} Pickers
  * @property {(options: { isMultiple?: boolean, extensions?: string[] }) => Promise<PickedFile[]>} pickDocuments
- * @property {(options: { source: 'camera' | 'library', limit?: number }) => Promise<(PickedFile & { width: number, height: number })[]>} pickPhotos
- *   Photos are compressed, upright JPEG images without EXIF data.
+ * @property {(options: { source: 'camera' | 'library', limit?: number, maxEdgePixels?: number }) => Promise<(PickedFile & { width: number, height: number })[]>} pickPhotos
+ *   Photos are compressed, upright JPEG images without EXIF data. Only the portal takes `maxEdgePixels`.
  */
 
 /**

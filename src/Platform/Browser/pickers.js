@@ -33,8 +33,8 @@ const chooseFiles = attributes =>
   });
 
 /** Re-encodes a photo, which also drops its EXIF data. */
-const compressPhoto = async file => {
-  const canvas = await drawImageFile(file, MAX_PHOTO_EDGE_PIXELS);
+const compressPhoto = async (file, maxEdgePixels) => {
+  const canvas = await drawImageFile(file, maxEdgePixels);
   const type = 'image/jpeg';
   const jpeg = await canvas.convertToBlob({
     type,
@@ -58,11 +58,17 @@ export const pickers = {
     });
     return files.map(createPickedFile);
   },
-  pickPhotos: async ({ source, limit }) => {
+  pickPhotos: async ({
+    source,
+    limit,
+    maxEdgePixels = MAX_PHOTO_EDGE_PIXELS,
+  }) => {
     const files = await chooseFiles({
       accept: 'image/*',
       multiple: source === 'library' && limit !== 1,
     });
-    return Promise.all(files.slice(0, limit).map(compressPhoto));
+    return Promise.all(
+      files.slice(0, limit).map(file => compressPhoto(file, maxEdgePixels)),
+    );
   },
 };
