@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { usePlatform } from '../../Context/PlatformContext';
 import { getColumnTotals } from '../../Core/form';
@@ -7,9 +7,8 @@ import { contentColumn } from '../Phone/contentColumn';
 import FieldView from './FieldView';
 import { useFormContext } from './FormContext';
 import { isPrefillable } from '../../Core/tasks/prefill';
+import useFieldScrolling from './useFieldScrolling';
 import useGuardedChange from './useGuardedChange';
-
-const SCROLL_MARGIN = 12;
 
 /** Maps the id of each table to the calculations that its footer shows. */
 const getTotalFieldsByTableId = schema =>
@@ -31,19 +30,9 @@ const FieldList = ({
   const { isPrefill } = useFormContext();
   const { requestChange, dialog } = useGuardedChange();
   const styles = useStyles();
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
-  const fieldNodes = useRef(new Map()).current;
+  const { scrollViewRef, contentRef, fieldNodes, scrollToField } =
+    useFieldScrolling();
 
-  const scrollToField = useCallback(
-    fieldId =>
-      fieldNodes.get(fieldId)?.measureLayout(contentRef.current, (_x, y) =>
-        scrollViewRef.current?.scrollTo({
-          y: Math.max(y - SCROLL_MARGIN, 0),
-        }),
-      ),
-    [fieldNodes],
-  );
   useEffect(() => {
     scrollToField(errorTarget?.fieldId);
   }, [scrollToField, errorTarget]);

@@ -43,7 +43,7 @@ const FieldView = ({
       (!isFocused && !DEFERRED_ERROR_CODES.includes(state.error.code)));
 
   const registerNode = node => {
-    fieldNodes?.set(field.id, node);
+    fieldNodes.set(field.id, node);
   };
 
   return (

@@ -11,6 +11,7 @@ import { createContext, useContext } from 'react';
  * @typedef {object} FormContextValue Stable while the user types, so that it re-renders no field.
  * @property {(change: object) => { values: object, clearedSignatureCount: number }} previewChange
  * @property {(values: object) => void} commitValues
+ * @property {() => boolean} hasInvalidAnswers
  * @property {AttachmentStore} attachments
  * @property {object[]} contacts Contact payloads in display order, each with its `id`.
  * @property {boolean} isPrefill

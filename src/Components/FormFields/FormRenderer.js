@@ -79,6 +79,13 @@ const FormRenderer = ({
     }
   }, []);
 
+  const hasInvalidAnswers = useCallback(() => {
+    const { schema: latestSchema, values: latestValues } = latestRef.current;
+    // As in a correction, a missing signature does not count.
+    return !evaluateForm(latestSchema, latestValues, { isCorrection: true })
+      .isValid;
+  }, []);
+
   useImperativeHandle(ref, () => ({
     validate: () => {
       if (!evaluation.isValid) {
@@ -93,6 +100,7 @@ const FormRenderer = ({
     () => ({
       previewChange,
       commitValues,
+      hasInvalidAnswers,
       attachments: attachments ?? memoryAttachments,
       contacts,
       isPrefill,
@@ -103,6 +111,7 @@ const FormRenderer = ({
     [
       previewChange,
       commitValues,
+      hasInvalidAnswers,
       attachments,
       memoryAttachments,
       contacts,

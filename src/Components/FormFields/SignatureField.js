@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import useFormatters from '../../Hooks/useFormatters';
 import { makeStyles } from '../../Themes';
 import Button from '../Button';
+import Dialog from '../Dialog';
 import Text from '../Text';
 import AttachmentImage from './Parts/AttachmentImage';
 import FieldFrame from './Parts/FieldFrame';
 import SignatureOverlay from './Parts/SignatureOverlay';
-import Dialog from '../Dialog';
 
 const SignatureField = props => {
   const { field, state, onChange } = props;
@@ -33,12 +33,14 @@ const SignatureField = props => {
       )}
       {signature ? (
         <View style={styles.box}>
-          <AttachmentImage
-            attachment={signature}
-            label={t('signature.image', { name: signature.signerName })}
-            resizeMode="contain"
-            style={styles.image}
-          />
+          <View style={styles.paper}>
+            <AttachmentImage
+              attachment={signature}
+              label={t('signature.image', { name: signature.signerName })}
+              resizeMode="contain"
+              style={styles.image}
+            />
+          </View>
           <View style={styles.caption}>
             <Text variant="caption" color="textSecondary" style={styles.signer}>
               {`${signature.signerName} · ${formatRecentDateTime(
@@ -102,7 +104,8 @@ const useStyles = makeStyles(({ colors, spacing, radii, sizes }) => ({
     overflow: 'hidden',
   },
   // The image has dark ink on opaque white in both themes.
-  image: { height: 96, backgroundColor: 'white' },
+  paper: { padding: spacing.md, backgroundColor: 'white' },
+  image: { height: 64 },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../../Themes';
 import Icon from '../Icon';
 import IconCircle from '../IconCircle';
 import Text from '../Text';
 import Touchable from '../Touchable';
+
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** Returns the `position` of the row at `index` in a card of `rowCount` rows. */
 export const getRowPosition = (index, rowCount) => {
@@ -40,6 +42,8 @@ const ListRow = ({
   children,
 }) => {
   const styles = useStyles();
+  // Large text needs the whole width, so the value and the pill move below the title.
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const Container = onPress ? Touchable : View;
   const pressableProps = onPress && {
     onPress,
@@ -47,6 +51,23 @@ const ListRow = ({
     'aria-pressed': isSelected,
     accessibilityState: { selected: isSelected },
   };
+
+  const accessories = (
+    <>
+      {Boolean(value) && (
+        <Text
+          color="textSecondary"
+          numberOfLines={2}
+          style={!isStacked && styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {Boolean(trailing) && (
+        <View style={!isStacked && styles.trailing}>{trailing}</View>
+      )}
+    </>
+  );
 
   return (
     <View testID={testID} style={position && [styles.card, styles[position]]}>
@@ -57,7 +78,11 @@ const ListRow = ({
         >
           {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
           <View style={styles.texts}>
-            <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+            <Text
+              variant="bodyStrong"
+              color={titleColor}
+              numberOfLines={isStacked ? 4 : 2}
+            >
               {title}
             </Text>
             {Boolean(subtitle) && (
@@ -66,13 +91,9 @@ const ListRow = ({
               </Text>
             )}
             {children}
+            {isStacked && accessories}
           </View>
-          {Boolean(value) && (
-            <Text color="textSecondary" numberOfLines={2} style={styles.value}>
-              {value}
-            </Text>
-          )}
-          {trailing && <View style={styles.trailing}>{trailing}</View>}
+          {!isStacked && accessories}
           {hasChevron && <Icon name="chevron-right" style={styles.chevron} />}
         </Container>
         {action && <View style={styles.action}>{action}</View>}

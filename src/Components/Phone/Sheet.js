@@ -1,6 +1,6 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { makeStyles, useTheme } from '../../Themes';
 import IconButton from '../IconButton';
@@ -19,6 +19,7 @@ const BACKDROP_PROPS = { accessible: false, tabIndex: -1 };
  */
 const Sheet = ({
   ref,
+  scrollViewRef,
   title,
   subtitle,
   subtitleColor = 'textSecondary',
@@ -34,6 +35,8 @@ const Sheet = ({
   const actionSheetRef = useRef(null);
   const afterCloseRef = useRef(null);
 
+  const [isVisible, setIsVisible] = useState(true);
+
   const close = afterClose => {
     afterCloseRef.current = afterClose;
     actionSheetRef.current.hide();
@@ -44,13 +47,22 @@ const Sheet = ({
     actionSheetRef.current.show();
   }, []);
 
-  const handleClose = () => {
+  const finishClosing = () => {
     onClose();
     afterCloseRef.current?.();
   };
 
+  // iOS presents the next modal only after it has dismissed this one, and only iOS reports that.
+  const handleHidden =
+    Platform.OS === 'ios' ? () => setIsVisible(false) : finishClosing;
+
   return (
-    <Overlay label={title} onRequestClose={() => close()}>
+    <Overlay
+      label={title}
+      visible={isVisible}
+      onDismiss={isVisible ? undefined : finishClosing}
+      onRequestClose={() => close()}
+    >
       <ActionSheet
         ref={actionSheetRef}
         isModal={false}
@@ -63,7 +75,7 @@ const Sheet = ({
         backdropProps={BACKDROP_PROPS}
         containerStyle={[styles.sheet, isFullHeight && styles.fullHeight]}
         indicatorStyle={styles.handle}
-        onClose={handleClose}
+        onClose={handleHidden}
       >
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -84,6 +96,7 @@ const Sheet = ({
         </View>
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             style={styles.scrollView}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
@@ -120,7 +133,7 @@ const useStyles = makeStyles(({ colors, spacing, radii, sizes }) => ({
     paddingRight: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   fill: { flex: 1 },
   scrollView: { flexShrink: 1 },
   content: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.lg },

@@ -13,7 +13,9 @@ const TrialEndedBanner = ({ style }) => {
     <Banner
       tone="warning"
       title={t('common:trialEnded')}
-      message={t('trialEndedMessage', { contact })}
+      message={t(contact ? 'trialEndedContact' : 'trialEndedMessage', {
+        contact,
+      })}
       style={style}
     />
   ) : null;

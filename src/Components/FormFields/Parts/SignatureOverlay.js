@@ -5,6 +5,7 @@ import { usePlatform } from '../../../Context/PlatformContext';
 import useAction from '../../../Hooks/useAction';
 import useErrorText from '../../../Hooks/useErrorText';
 import { makeStyles } from '../../../Themes';
+import Banner from '../../Banner';
 import Button from '../../Button';
 import FieldError from '../../FieldError';
 import Overlay from '../../Phone/Overlay';
@@ -20,11 +21,12 @@ import { useFormContext } from '../FormContext';
 const SignatureOverlay = ({ field, onSign, onClose }) => {
   const { t } = useTranslation('fill');
   const { clock, components } = usePlatform();
-  const { attachments } = useFormContext();
+  const { attachments, hasInvalidAnswers } = useFormContext();
   const getErrorText = useErrorText();
   const { width, height } = useWindowDimensions();
   const styles = useStyles();
   const padRef = useRef(null);
+  const [isFormIncomplete] = useState(hasInvalidAnswers);
   const [signerName, setSignerName] = useState('');
   const [isPadEmpty, setIsPadEmpty] = useState(true);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
@@ -76,6 +78,9 @@ const SignatureOverlay = ({ field, onSign, onClose }) => {
             contentContainerStyle={styles.details}
             keyboardShouldPersistTaps="handled"
           >
+            {isFormIncomplete && (
+              <Banner tone="warning" message={t('signature.incompleteForm')} />
+            )}
             {Boolean(field.agreementText) && <Text>{field.agreementText}</Text>}
             <TextField
               label={t('signature.signerName')}

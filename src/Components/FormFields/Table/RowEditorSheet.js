@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { makeStyles } from '../../../Themes';
 import Button from '../../Button';
 import IconButton from '../../IconButton';
 import Sheet from '../../Phone/Sheet';
 import { useFormContext } from '../FormContext';
 import { isPrefillable } from '../../../Core/tasks/prefill';
+import useFieldScrolling from '../useFieldScrolling';
 import useGuardedChange from '../useGuardedChange';
 
 /** Edits one row. Each keystroke changes the form, so closing the sheet or killing the app loses nothing. */
@@ -25,6 +27,9 @@ const RowEditorSheet = ({
   const { t } = useTranslation('fill');
   const { isPrefill } = useFormContext();
   const { requestChange, dialog } = useGuardedChange();
+  const { scrollViewRef, contentRef, fieldNodes, scrollToField } =
+    useFieldScrolling();
+  const styles = useStyles();
   const sheetRef = useRef(null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const columns = table.columns.filter(
@@ -37,6 +42,7 @@ const RowEditorSheet = ({
     if (row.errorCount > 0) {
       Keyboard.dismiss();
       setHasSaveFailed(true);
+      scrollToField(columns.find(column => row.fields[column.id].error)?.id);
       return;
     }
     onSave();
@@ -46,6 +52,7 @@ const RowEditorSheet = ({
   return (
     <Sheet
       ref={sheetRef}
+      scrollViewRef={scrollViewRef}
       title={t(isNew ? 'table.newRow' : 'table.editRow', { number: rowNumber })}
       subtitle={
         isErrorCountShown
@@ -78,22 +85,28 @@ const RowEditorSheet = ({
         </>
       }
     >
-      {columns.map(column => (
-        <CellView
-          key={column.id}
-          field={column}
-          state={row.fields[column.id]}
-          tableId={table.id}
-          rowId={row.id}
-          requestChange={requestChange}
-          areErrorsShown={areErrorsShown || hasSaveFailed}
-        />
-      ))}
+      <View ref={contentRef} collapsable={false} style={styles.cells}>
+        {columns.map(column => (
+          <CellView
+            key={column.id}
+            field={column}
+            state={row.fields[column.id]}
+            tableId={table.id}
+            rowId={row.id}
+            requestChange={requestChange}
+            fieldNodes={fieldNodes}
+            areErrorsShown={areErrorsShown || hasSaveFailed}
+          />
+        ))}
+      </View>
       {dialog}
     </Sheet>
   );
 };
 
-const styles = StyleSheet.create({ saveButton: { flex: 1 } });
+const useStyles = makeStyles(({ spacing }) => ({
+  cells: { gap: spacing.lg },
+  saveButton: { flex: 1 },
+}));
 
 export default RowEditorSheet;

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import ErrorBoundary from '../../../Components/ErrorBoundary';
 import { selectInterruptedDraftId } from '../../../Redux/selectors';
 import ContactsScreen from '../Contacts/ContactsScreen';
 import DocumentsScreen from '../Documents/DocumentsScreen';
@@ -9,6 +8,7 @@ import FormsScreen from '../Forms/FormsScreen';
 import OutboxScreen from '../Outbox/OutboxScreen';
 import SettingsScreen from '../Settings/SettingsScreen';
 import TabBar from './View/TabBar';
+import TabScene from './View/TabScene';
 
 const Tabs = createBottomTabNavigator();
 
@@ -22,10 +22,7 @@ const TAB_ROUTES = [
 
 const renderTabBar = props => <TabBar {...props} />;
 
-// A tab that fails to render leaves the other tabs usable.
-const renderScreenLayout = ({ children }) => (
-  <ErrorBoundary>{children}</ErrorBoundary>
-);
+const renderScreenLayout = ({ children }) => <TabScene>{children}</TabScene>;
 
 const HomeScreen = ({ navigation }) => {
   const interruptedDraftId = useSelector(selectInterruptedDraftId);

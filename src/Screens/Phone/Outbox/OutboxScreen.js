@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -28,7 +28,7 @@ const sortItems = items => [
   ...items.filter(FILTERS.sent),
 ];
 
-const OutboxScreen = ({ navigation }) => {
+const OutboxScreen = ({ navigation, route }) => {
   const { t } = useTranslation('outbox');
   const styles = useStyles();
   const items = useSelector(selectOutboxItems);
@@ -37,6 +37,9 @@ const OutboxScreen = ({ navigation }) => {
   const [filter, setFilter] = useState('all');
   const [menuItem, setMenuItem] = useState(null);
   const shownItems = sortItems(items.filter(FILTERS[filter]));
+
+  // A form that was just saved or submitted must be in view.
+  useEffect(() => setFilter('all'), [route.params]);
 
   const renderItem = ({ item }) => (
     <View style={styles.item}>
@@ -85,7 +88,7 @@ const OutboxScreen = ({ navigation }) => {
         renderEmptyState()
       ) : (
         <FlashList
-          key={filter}
+          key={`${filter} ${route.params?.latestItemId}`}
           data={shownItems}
           renderItem={renderItem}
           keyExtractor={item => item.id}

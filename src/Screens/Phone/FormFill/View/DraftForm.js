@@ -48,7 +48,10 @@ const DraftForm = ({ draft, navigation }) => {
   const goToOutbox = () => {
     allowLeave();
     Keyboard.dismiss();
-    navigation.popTo('Home', { screen: 'Outbox' });
+    navigation.popTo('Home', {
+      screen: 'Outbox',
+      params: { latestItemId: id },
+    });
   };
 
   const save = useAction(

@@ -72,7 +72,7 @@ const TaskRow = ({ task, position, onPress }) => {
           <StatusPill
             tone={tone}
             label={t(`due.${key}`, {
-              weekday: formatPattern(task.dueDate, 'dddd'),
+              weekday: formatPattern(task.dueDate, 'ddd'),
             })}
           />
         )

@@ -7,6 +7,7 @@ import useErrorText from '../../../../Hooks/useErrorText';
 import {
   selectIsOnline,
   selectIsSessionExpired,
+  selectTenant,
 } from '../../../../Redux/selectors';
 import { makeStyles } from '../../../../Themes';
 import RetryCountdown from './RetryCountdown';
@@ -18,8 +19,11 @@ const OutboxCardFooter = ({ item, actions }) => {
   const styles = useStyles();
   const isOnline = useSelector(selectIsOnline);
   const isSessionExpired = useSelector(selectIsSessionExpired);
+  const { operatorContact } = useSelector(selectTenant);
   const { state, errorCode, nextRetryAt, review } = item;
-  const cause = errorCode && getErrorText({ code: errorCode });
+  const cause =
+    errorCode &&
+    getErrorText({ code: errorCode, details: { operatorContact } });
 
   const renderFooter = (message, buttonProps) => (
     <View style={styles.footer}>

@@ -1,0 +1,120 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { createFakePickedFile } from '../../../../dev/fakes/createFakePickedFile';
+import { readStoredSubmissions } from '../../../../dev/testing/readStoredSubmissions';
+import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { startServer } from '../../../../dev/testing/servers';
+import {
+  createLabelledField as field,
+  createSchema,
+} from '../../../../dev/testing/serviceReportSchema';
+import {
+  createTestTenant,
+  startSignedInApp,
+} from '../../../../dev/testing/testAccounts';
+import { createDraft } from '../../../Controllers/drafts';
+import { MAX_PHOTO_BYTES } from '../../../Core/limits';
+import { browserComponents } from '../../../Platform/Browser/browserComponents';
+import { selectOutboxItems } from '../../../Redux/selectors';
+import FormFillScreen from './FormFillScreen';
+
+const Stack = createStackNavigator();
+const HomeScreen = () => <Text>Home</Text>;
+
+let server;
+let tenant;
+let app;
+
+beforeAll(async () => {
+  server = await startServer();
+});
+afterAll(() => server.stop());
+
+beforeEach(async () => {
+  tenant = await createTestTenant({ serverUrl: server.url });
+});
+afterEach(async () => {
+  screen.unmount();
+  await app.stop();
+  await tenant.stop();
+});
+
+const renderDraft = async fields => {
+  const form = await tenant.publishForm({
+    name: 'Site visit',
+    schema: createSchema(fields),
+  });
+  app = await startSignedInApp(tenant.admin, { components: browserComponents });
+  const draftId = await app.dispatch(createDraft({ formId: form.id }));
+  await renderWithProviders(
+    <NavigationContainer>
+      <Stack.Navigator
+        initialRouteName="FormFill"
+        screenOptions={{ headerShown: false, animation: 'none' }}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen
+          name="FormFill"
+          component={FormFillScreen}
+          initialParams={{ draftId }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    app,
+  );
+  await screen.findByRole('button', { name: 'Submit' });
+};
+
+const pressButton = name =>
+  fireEvent.press(screen.getByRole('button', { name }));
+
+/** Presses an action of a sheet, and reports the dismissal of its Modal as iOS does. */
+const chooseSheetAction = async name => {
+  pressButton(name);
+  const modal = await waitFor(() =>
+    screen.UNSAFE_getByProps({ visible: false, transparent: true }),
+  );
+  fireEvent(modal, 'dismiss');
+};
+
+const waitForSentSubmissions = async () => {
+  await waitFor(() =>
+    expect(selectOutboxItems(app.getState())).toMatchObject([
+      { state: 'sent' },
+    ]),
+  );
+  return readStoredSubmissions(tenant.app);
+};
+
+test('a photo over the limit is refused at capture, and the form can still be sent', async () => {
+  await renderDraft([
+    field('site', 'text', 'Site'),
+    field('photos', 'photo', 'Photos'),
+  ]);
+  const photo = createFakePickedFile({
+    name: 'large.jpg',
+    mime: 'image/jpeg',
+    bytes: new Uint8Array(MAX_PHOTO_BYTES + 1),
+  });
+  app.platform.controls.photoPickerResults.push([photo]);
+  fireEvent.changeText(screen.getByLabelText('Site'), 'Bakery');
+
+  pressButton('Add a photo to Photos');
+  await chooseSheetAction('Take a photo');
+  expect(await screen.findByText(/10 MB/)).toBeOnTheScreen();
+  pressButton('Submit');
+
+  const [submission] = await waitForSentSubmissions();
+  expect(submission.payload.values).toEqual({ site: 'Bakery' });
+});
+
+test('a double tap on Submit sends one submission', async () => {
+  await renderDraft([field('site', 'text', 'Site')]);
+
+  pressButton('Submit');
+  pressButton('Submit');
+
+  expect(await waitForSentSubmissions()).toHaveLength(1);
+});
