@@ -231,6 +231,13 @@ describe('with answers that spreadsheets misread', () => {
   });
 });
 
+test('a value that does not fit its field is exported as inert text', async () => {
+  const form = await publishFields([createField('day', 'date')]);
+  await sendValues(form, { day: '=1+1' });
+  const { records } = await exportRecords('csv', form);
+  expect(records).toMatchObject([{ day: '"=1+1"' }]);
+});
+
 describe('with returned and replaced submissions', () => {
   let form;
 

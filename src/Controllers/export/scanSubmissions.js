@@ -1,9 +1,9 @@
 import { createSheets } from '../../Core/export/sheets';
-import { selectRecord } from '../../Redux/selectors';
+
 import { loadFormVersions } from '../records';
 import { getSchemaErrorCode } from '../submissions/decryptSubmission';
 import { createFilterQuery, REVIEW_STATES } from '../submissions/filter';
-import { loadSubmissionCounts } from '../submissions/load';
+import { loadFormName, loadSubmissionCounts } from '../submissions/load';
 
 export const WORKER_COUNT = 3;
 
@@ -29,11 +29,11 @@ const DEFAULT_PAGE_SIZE = 1000;
  * @property {string[]} unreadableIds
  */
 
-const loadExportForm = (id, t) => async (dispatch, getState) => {
+const loadExportForm = (id, t) => async dispatch => {
   const versions = (await dispatch(loadFormVersions(id))).filter(
     ({ schema }) => !getSchemaErrorCode(schema),
   );
-  const name = selectRecord(getState(), 'form', id)?.name || id;
+  const name = (await dispatch(loadFormName(id))) || id;
   return {
     name,
     sheets: createSheets({ id, name }, versions, t),

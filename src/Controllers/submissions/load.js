@@ -2,6 +2,7 @@ import { getRecordAssociatedData } from '../../Core/crypto';
 import { getTitle } from '../../Core/form';
 import { selectRecord } from '../../Redux/selectors';
 import { loadFormVersion } from '../records';
+import { syncNow } from '../sync';
 import { decryptSubmission, getSchemaErrorCode } from './decryptSubmission';
 import { createFilterQuery } from './filter';
 
@@ -16,6 +17,14 @@ const UNREADABLE_SCHEMA_CODES = ['decryption_failed', 'update_required'];
  * @property {string} formName
  * @property {string} title
  */
+
+/** Resolves to a form's name, or ''. A submission can arrive before its form. */
+export const loadFormName = formId => async (dispatch, getState) => {
+  if (!selectRecord(getState(), 'form', formId)) {
+    await dispatch(syncNow());
+  }
+  return selectRecord(getState(), 'form', formId)?.name ?? '';
+};
 
 const loadSchema =
   ({ formId, formVersion }) =>
@@ -48,7 +57,7 @@ const decryptRecords =
           ...submission,
           errorCode,
           schema: version.schema,
-          formName: selectRecord(getState(), 'form', record.formId)?.name ?? '',
+          formName: await dispatch(loadFormName(record.formId)),
           title: errorCode
             ? ''
             : getTitle(version.schema, submission.payload.values),

@@ -15,11 +15,16 @@ const MAX_NARROW_TEXT_LENGTH = 60;
 
 const getValueKind = field => FIELD_TYPES[field.type].valueKind;
 
+// An empty or malformed value gets no block of its own, only a line of text.
+const hasAnswer = (field, values) =>
+  !isValueEmpty(field, values[field.id]) &&
+  FIELD_TYPES[field.type].parse(values[field.id]) !== undefined;
+
 const createAnswer = (field, values, context) => {
   const value = values[field.id];
-  const isEmpty = isValueEmpty(field, value);
+
   let text = formatValue(field, value, context) || EMPTY_TEXT;
-  if (field.type === 'contact' && !isEmpty) {
+  if (field.type === 'contact' && hasAnswer(field, values)) {
     text = listContactParts(value).join('\n');
   }
   if (field.type === 'signature' && context.correction?.isOriginalSigned) {
@@ -56,7 +61,7 @@ const createAttachmentBlock = (
 const createRowAttachmentBlocks = (table, row, rowIndex, context) =>
   table.columns
     .filter(column => getValueKind(column) === 'attachment')
-    .filter(column => !isValueEmpty(column, row.values[column.id]))
+    .filter(column => hasAnswer(column, row.values))
     .map(column => {
       const label = context.t('report:rowAttachment', {
         column: column.label,
@@ -170,7 +175,7 @@ export const createReportBlocks = (schema, { values, correction }, options) => {
   const totalsByTableId = new Map(
     fields
       .filter(({ type }) => type === 'table')
-      .filter(table => !isValueEmpty(table, values[table.id]))
+      .filter(table => hasAnswer(table, values))
       .map(table => [table.id, listTotals(schema, table, fields)]),
   );
   // A table's only total lends its label to the footer and is not repeated.
@@ -187,7 +192,7 @@ export const createReportBlocks = (schema, { values, correction }, options) => {
       blocks.push(createTableBlock(field, totals, values, context));
     } else if (
       getValueKind(field) === 'attachment' &&
-      !isValueEmpty(field, values[id])
+      hasAnswer(field, values)
     ) {
       blocks.push(createAttachmentBlock(field, values[id], field, context));
     } else if (!footerFieldIds.includes(id)) {

@@ -37,15 +37,13 @@ const createAttachmentCell = (value, pathPrefix, files) =>
 const createCell = (column, values, { version, pathPrefix, files }) => {
   const field = column.fieldsByVersion[version];
   const value = values[column.id];
-  if (!field) {
+  if (!field || isValueEmpty(field, value)) {
     return null;
   }
-  const { valueKind } = FIELD_TYPES[field.type];
-  if (valueKind === 'boolean') {
-    return value ?? null;
-  }
-  if (isValueEmpty(field, value)) {
-    return null;
+  const { valueKind, parse } = FIELD_TYPES[field.type];
+  // A value that does not fit its field is kept, but only as inert text.
+  if (parse(value) === undefined) {
+    return JSON.stringify(value);
   }
   switch (valueKind) {
     case 'date':

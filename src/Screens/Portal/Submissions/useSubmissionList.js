@@ -46,13 +46,20 @@ const useSubmissionList = (filter, order) => {
     useSelector(selectNotificationCount),
   );
 
+  // The previous page stays until the next has arrived, which keeps the focus.
+  const [previousPage, setPreviousPage] = useState(null);
+  if (data && data !== previousPage) {
+    setPreviousPage(data);
+  }
+  const shownPage = isLoading ? previousPage : data;
+
   // Reviewing or deleting can empty the last page.
   if (pageIndex > 0 && data?.submissions.length === 0 && !search) {
     setPageIndex(pageIndex - 1);
   }
 
   return {
-    submissions: data?.submissions ?? [],
+    submissions: shownPage?.submissions ?? [],
     isLoading: isLoading || Boolean(search && !search.isFinished),
     error: search?.error ?? error,
     search,
@@ -61,7 +68,7 @@ const useSubmissionList = (filter, order) => {
     paging: {
       pageIndex,
       pageSize: PAGE_SIZE,
-      totalCount: search ? search.ids.length : data?.totalCount,
+      totalCount: search ? search.ids.length : shownPage?.totalCount,
       onPageChange: setPageIndex,
     },
   };

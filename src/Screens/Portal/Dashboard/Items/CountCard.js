@@ -19,7 +19,7 @@ const CountCard = ({ icon, count, noun, detail, onPress }) => {
       </View>
       <Text variant="bodyStrong">
         <Text variant="display">{formatNumber(count)}</Text>
-        {` ${noun}`}
+        {`\u2002${noun}`}
       </Text>
       <Text variant="caption" color="textSecondary">
         {detail}

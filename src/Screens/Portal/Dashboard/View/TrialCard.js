@@ -4,12 +4,12 @@ import { useSelector } from 'react-redux';
 import Icon from '../../../../Components/Icon';
 import Text from '../../../../Components/Text';
 import { usePlatform } from '../../../../Context/PlatformContext';
+import { getTrialDaysLeft } from '../../../../Core/trial';
 import useFormatters from '../../../../Hooks/useFormatters';
 import { selectIsTrialEnded, selectTenant } from '../../../../Redux/selectors';
 import { makeStyles } from '../../../../Themes';
 
 const TRIAL_DAY_COUNT = 14;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The days left of the trial, or its end. Draws nothing for an active tenant. */
 const TrialCard = ({ style }) => {
@@ -17,15 +17,14 @@ const TrialCard = ({ style }) => {
   const { formatPattern } = useFormatters();
   const styles = useStyles();
   const nowMs = usePlatform().clock.now();
-  const { status, trialEndsAt, operatorContact } = useSelector(selectTenant);
+  const tenant = useSelector(selectTenant);
+  const { status, trialEndsAt, operatorContact } = tenant;
   const isEnded = useSelector(selectIsTrialEnded);
 
   if (status === 'active') {
     return null;
   }
-  const daysLeft = isEnded
-    ? 0
-    : Math.ceil((Date.parse(trialEndsAt) - nowMs) / DAY_MS);
+  const daysLeft = isEnded ? 0 : getTrialDaysLeft(tenant, nowMs);
 
   return (
     <View style={[styles.card, style]}>
