@@ -7,7 +7,7 @@ const AUTO_TONES = ['primary', 'success', 'warning'];
 
 const getToneForName = name => {
   const checksum = Array.from(name).reduce(
-    (sum, character) => sum + character.codePointAt(0),
+    (sum, character) => (sum * 31 + character.codePointAt(0)) % 1009,
     0,
   );
   return AUTO_TONES[checksum % AUTO_TONES.length];

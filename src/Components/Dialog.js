@@ -43,6 +43,8 @@ const Dialog = ({
       // In a browser the focus is trapped only once an animation has ended.
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
+      // react-native-web drops `role` while a popover covers the dialog, but keeps aria-modal.
+      accessibilityRole={Platform.select({ web: 'dialog' })}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

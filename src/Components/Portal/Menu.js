@@ -4,7 +4,7 @@ import OptionList from './OptionList';
 import Popover from './Popover';
 
 const WIDTH = 240;
-const DESCRIBED_WIDTH = 320;
+const DESCRIBED_WIDTH = 360;
 
 /**
  * A menu of `items` ({ title, description?, icon?, onPress, isDanger?, isDisabled?,

@@ -128,6 +128,7 @@ const OptionList = ({
               id={`${listId}-${index}`}
               role={role === 'menu' ? 'menuitem' : 'option'}
               option={item}
+              hasCheckbox={isMultiple}
               height={rowHeight}
               isActive={index === activeIndex}
               isSelected={getIsSelected(item)}

@@ -18,6 +18,7 @@ const OptionRow = ({
   height,
   isActive,
   isSelected,
+  hasCheckbox,
   ...touchableProps
 }) => {
   const styles = useStyles();
@@ -38,6 +39,13 @@ const OptionRow = ({
       ]}
       {...touchableProps}
     >
+      {hasCheckbox && (
+        <Icon
+          name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={20}
+          color={accentColor}
+        />
+      )}
       {option.icon && <Icon name={option.icon} size={20} color={accentColor} />}
       <View style={styles.texts}>
         <Text
@@ -53,7 +61,9 @@ const OptionRow = ({
           </Text>
         )}
       </View>
-      {isSelected && <Icon name="check" size={20} color="primary" />}
+      {isSelected && !hasCheckbox && (
+        <Icon name="check" size={20} color="primary" />
+      )}
     </Touchable>
   );
 };

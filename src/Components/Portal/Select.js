@@ -1,5 +1,7 @@
 import { useId, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../Button';
+import Divider from '../Divider';
 import Field from '../Field';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -110,6 +112,16 @@ const Select = ({
             getIsSelected={option => selectedValues.has(option.value)}
             onSelect={handleSelect}
           />
+          {isMultiple && (
+            <>
+              <Divider />
+              <Button
+                variant="text"
+                title={t('done')}
+                onPress={() => setIsOpen(false)}
+              />
+            </>
+          )}
         </Popover>
       )}
     </Field>

@@ -1,3 +1,4 @@
+import { getPathFromState } from '@react-navigation/native';
 import { lazy } from 'react';
 import SignInScreen from '../Account/SignInScreen';
 
@@ -105,6 +106,12 @@ export const ROUTES = [...ACCOUNT_ROUTES, ...WORKSPACE_ROUTES];
 
 export const LINKING = {
   prefixes: [],
+  // The start page keeps its trailing slash, under which the portal is served.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(
+      new RegExp(`^/${BASE_PATH}$`),
+      '$&/',
+    ),
   config: {
     path: BASE_PATH,
     screens: Object.fromEntries(ROUTES.map(({ name, path }) => [name, path])),

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import ErrorState from '../../../Components/ErrorState';
-import Spinner from '../../../Components/Spinner';
-import { syncNow } from '../../../Controllers/sync';
-import { selectIsAdmin, selectSyncState } from '../../../Redux/selectors';
+import { useSelector } from 'react-redux';
+import { selectIsAdmin } from '../../../Redux/selectors';
 import { makeStyles } from '../../../Themes';
 import SessionExpiredPrompt from '../../Account/View/SessionExpiredPrompt';
+import FirstSyncGate from '../../FirstSyncGate';
+import useUploadUnloadGuard from '../useUploadUnloadGuard';
 import Redirect from './Redirect';
 import ScreenBoundary from './ScreenBoundary';
 import { isSection, selectVisibleSections } from './sections';
@@ -16,11 +15,9 @@ import UnavailablePage from './UnavailablePage';
 
 const PermittedScreen = ({ definition, sectionName, navigation, children }) => {
   const { t } = useTranslation('common');
-  const dispatch = useDispatch();
+  const styles = useStyles();
   const sections = useSelector(selectVisibleSections);
   const isAdmin = useSelector(selectIsAdmin);
-  const hasSynced = useSelector(state => selectSyncState(state).hasSynced);
-  const errorCode = useSelector(state => selectSyncState(state).errorCode);
   const isSectionOpen =
     !isSection(sectionName) ||
     sections.some(({ name }) => name === sectionName);
@@ -29,26 +26,19 @@ const PermittedScreen = ({ definition, sectionName, navigation, children }) => {
     return children;
   }
   // A member's permissions arrive with the first sync.
-  if (!hasSynced) {
-    return errorCode ? (
-      <ErrorState
-        error={{ code: errorCode }}
-        onRetry={() => dispatch(syncNow())}
-      />
-    ) : (
-      <Spinner isFilling />
-    );
-  }
-  if (definition.name === 'Dashboard') {
-    return <Redirect navigation={navigation} routeName={sections[0].name} />;
-  }
   return (
-    <UnavailablePage
-      icon="lock"
-      title={t('noAccess.title')}
-      message={t('noAccess.message')}
-      navigation={navigation}
-    />
+    <FirstSyncGate skeletonStyle={styles.skeleton}>
+      {definition.name === 'Dashboard' ? (
+        <Redirect navigation={navigation} routeName={sections[0].name} />
+      ) : (
+        <UnavailablePage
+          icon="lock"
+          title={t('noAccess.title')}
+          message={t('noAccess.message')}
+          navigation={navigation}
+        />
+      )}
+    </FirstSyncGate>
   );
 };
 
@@ -56,6 +46,7 @@ const PermittedScreen = ({ definition, sectionName, navigation, children }) => {
 const Workspace = ({ route, definition, navigation, children }) => {
   const styles = useStyles();
   const sectionName = definition.section ?? definition.name;
+  useUploadUnloadGuard();
 
   return (
     <View style={styles.workspace}>
@@ -77,9 +68,10 @@ const Workspace = ({ route, definition, navigation, children }) => {
   );
 };
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ spacing }) => ({
   workspace: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
+  skeleton: { margin: spacing.xl },
 }));
 
 export default Workspace;

@@ -1,18 +1,21 @@
-.key-sheet {
-  display: none;
+@media screen {
+  .key-sheet {
+    display: none;
+  }
 }
 
 @media print {
-  html {
-    color-scheme: light;
+  :root,
+  :root body {
+    height: auto;
+    background: white;
   }
 
-  body > :not(.key-sheet) {
-    display: none;
+  body:has(> .key-sheet) > :not(.key-sheet) {
+    display: none !important;
   }
 
   .key-sheet {
-    display: block;
     max-width: 160mm;
     margin: 0 auto;
     padding-top: 12mm;

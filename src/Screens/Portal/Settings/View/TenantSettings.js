@@ -33,7 +33,7 @@ const TenantKeyDialog = ({ tenantName, onClose }) => {
   return (
     <Dialog
       title={t('key.label')}
-      width={tenantKey ? 580 : 440}
+      width={tenantKey ? 608 : 440}
       onClose={onClose}
       actions={tenantKey ? keyActions : passwordActions}
     >

@@ -62,6 +62,8 @@ const useStyles = makeStyles(({ colors, spacing, sizes }) => ({
     zIndex: 1,
     justifyContent: 'center',
     width: NAME_COLUMN_WIDTH,
+    borderRightWidth: sizes.borderWidth,
+    borderColor: colors.border,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.card,
   },

@@ -101,6 +101,8 @@ const useStyles = makeStyles(({ colors, spacing, sizes }) => ({
     paddingLeft: spacing.lg,
   },
   targetCell: {
+    borderRightWidth: sizes.borderWidth,
+    borderColor: colors.border,
     width: NAME_COLUMN_WIDTH,
     paddingRight: spacing.sm,
     backgroundColor: colors.card,

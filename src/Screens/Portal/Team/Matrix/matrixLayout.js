@@ -1,7 +1,7 @@
 export const HEADER_HEIGHT = 64;
 export const ROW_HEIGHT = 44;
-export const NAME_COLUMN_WIDTH = 300;
-export const GROUP_COLUMN_WIDTH = 184;
+export const NAME_COLUMN_WIDTH = 280;
+export const GROUP_COLUMN_WIDTH = 172;
 
 const ROW_OVERSCAN = 5;
 const COLUMN_OVERSCAN = 2;

@@ -6,7 +6,6 @@ const ROLES = ['member', 'admin'];
 /** The role and the groups of a user or an invitation; `value` is `{ role, groupIds }`. */
 const MembershipFields = ({ groups, value, onChange, isDisabled }) => {
   const { t } = useTranslation('team');
-  const lacksGroup = value.role === 'member' && value.groupIds.length === 0;
 
   return (
     <>
@@ -25,7 +24,7 @@ const MembershipFields = ({ groups, value, onChange, isDisabled }) => {
         isMultiple
         label={t('tabs.groups')}
         placeholder={t(groups.length > 0 ? 'noGroup' : 'groups.emptyTitle')}
-        hint={lacksGroup ? t('noGroupHint') : null}
+        hint={value.role === 'member' ? t('noGroupHint') : null}
         options={groups.map(group => ({ value: group.id, label: group.name }))}
         value={value.groupIds}
         onChange={groupIds => onChange({ ...value, groupIds })}
