@@ -27,31 +27,41 @@ const encryptPayload = (cipher, { id, payload }) =>
   cipher.encryptRecord(getRecordAssociatedData('contact', id), payload);
 
 /**
- * Creates contacts in batches. The caller supplies the ids, so that repeating
- * the call after a failure stores no contact twice.
+ * Creates contacts in batches. Repeating the call after a failure, with the same
+ * ids and `envelopesById`, stores no contact twice.
  *
  * @param {object} request
  * @param {string} request.contactGroupId
  * @param {{ id: string, payload: import('../../Core/contacts/contact').ContactPayload }[]} request.contacts
+ * @param {Map<string, string>} [request.envelopesById] Receives each envelope; the
+ *   server recognises a repeated contact by its identical envelope.
  * @param {AbortSignal} [request.signal] Takes effect between batches.
  * @param {(storedCount: number) => void} [request.onProgress]
  */
 export const createContacts =
-  ({ contactGroupId, contacts, signal, onProgress }) =>
+  ({
+    contactGroupId,
+    contacts,
+    envelopesById = new Map(),
+    signal,
+    onProgress,
+  }) =>
   async (dispatch, getState, { services }) => {
     const { api, cipher, sessionSignal } = services;
+    const encryptContact = async contact => {
+      const { id } = contact;
+      const payload =
+        envelopesById.get(id) ?? (await encryptPayload(cipher, contact));
+      envelopesById.set(id, payload);
+      return { id, payload };
+    };
     const storedContacts = [];
     try {
       for (const batch of splitBatches(contacts)) {
         throwIfAborted(signal, sessionSignal);
         const response = await api.contacts.createContacts({
           contactGroupId,
-          contacts: await Promise.all(
-            batch.map(async contact => ({
-              id: contact.id,
-              payload: await encryptPayload(cipher, contact),
-            })),
-          ),
+          contacts: await Promise.all(batch.map(encryptContact)),
         });
         storedContacts.push(...response.contacts);
         onProgress?.(storedContacts.length);

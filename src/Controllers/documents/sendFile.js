@@ -37,8 +37,14 @@ const storeEntry =
   async (dispatch, getState, { services }) => {
     const { fileId, folderId, blobId, pickedFile } = job;
     const { documents } = services.api;
+    // The server recognises a repeated request by its identical envelope.
+    job.encryptedName ??= await encryptFileName(
+      services.cipher,
+      fileId,
+      pickedFile.name,
+    );
     const content = {
-      name: await encryptFileName(services.cipher, fileId, pickedFile.name),
+      name: job.encryptedName,
       mime: MIME_PATTERN.test(pickedFile.mime ?? '')
         ? pickedFile.mime
         : 'application/octet-stream',

@@ -70,6 +70,7 @@ const startUploads =
       folderId,
       pickedFile,
       blobId: null,
+      encryptedName: null,
       abortController: new AbortController(),
     }));
     jobs.forEach(job => services.documents.uploadJobs.set(job.id, job));

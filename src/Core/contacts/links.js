@@ -1,12 +1,15 @@
-const EXTENSION_PATTERN = /\s*(?:ext\.?|x|dw\.?|,)\s*/i;
+const EXTENSION_PATTERN = /(?:ext|x|dw)\.?\s*(?=\d)/i;
+const NUMBER_SEPARATOR_PATTERN = /[,;|]|\s(?:or|oder)\s/i;
 const TRUNK_PREFIX_PATTERN = /^((?:\+|00)[\d\s]+)\(0\)/;
 
 /**
  * Returns the `tel:` URL of a number as people write it, or null if it has no
- * digit. The trunk prefix in "+49 (0)30" is dropped; an extension follows a pause.
+ * digit. The trunk prefix in "+49 (0)30" is dropped; an extension follows a pause;
+ * of several numbers, the first is dialled.
  */
 export const getPhoneUrl = phone => {
   const dialString = phone
+    .split(NUMBER_SEPARATOR_PATTERN)[0]
     .replace(TRUNK_PREFIX_PATTERN, '$1')
     .split(EXTENSION_PATTERN)
     .map(part => part.replace(/[^\d+]/g, ''))

@@ -10,6 +10,7 @@ import { readTableRecords } from './table';
  * @property {number} rowNumber
  * @property {import('./buildContact').SourceValue[]} values
  * @property {string} [problem] The warning code of a record that must be skipped.
+ * @property {boolean} [isSingleCell] One cell of a wide table, as in a total or a footnote.
  * @property {string} [unreadableProperty] A vCard property that could not be parsed.
  */
 
@@ -38,7 +39,7 @@ const findSkipReason = (record, payload, errors) => {
   if (record.problem) {
     return record.problem;
   }
-  if (!getDisplayName(payload)) {
+  if (!/[\p{L}\p{N}]/u.test(getDisplayName(payload))) {
     return 'name_missing';
   }
   return Object.values(errors).includes('too_long') ? 'value_too_long' : null;
@@ -48,6 +49,7 @@ const listValueWarnings = (record, payload, errors) =>
   [
     ...record.values.map(value => [checkValue(value), value.text]),
     [errors.email, payload.email],
+    [record.isSingleCell && 'single_cell', getDisplayName(payload)],
     [
       record.unreadableProperty && 'property_unreadable',
       record.unreadableProperty,

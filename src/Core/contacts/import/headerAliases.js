@@ -34,7 +34,7 @@ export const HEADER_ALIASES = {
 
 export const ADDRESS_ALIASES = {
   address: 'address, formatted, postal address, adresse, anschrift',
-  street: `street, street address, address line 1, straße, str, straße hausnummer,
+  street: `street, street address, address 1, address line 1, straße, str, straße hausnummer,
     straße und hausnummer, straße nr, street 2, address 2, address line 2,
     extended address, straße 2, adresse 2, adresszusatz, street 3, straße 3`,
   houseNumber: 'house number, hausnummer, hausnr',

@@ -1,20 +1,55 @@
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { AppError } from '../../errors';
 import { MAX_CONTACT_IMPORT_BYTES } from '../../limits';
 
 const MAX_UNCOMPRESSED_BYTES = 10 * MAX_CONTACT_IMPORT_BYTES;
+const MAX_GRID_CELL_COUNT = 10000000;
+const CELL_REFERENCE_PATTERN = /\sr="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
 
-// Reads the archive's directory only; nothing is inflated.
-const getUncompressedSize = bytes => {
-  let sizeBytes = 0;
-  unzipSync(bytes, {
-    filter: entry => {
-      sizeBytes += entry.originalSize;
-      return false;
+const createSizeError = message =>
+  new AppError('import_workbook_too_large', { message });
+
+const getColumnNumber = letters =>
+  [...letters].reduce(
+    (number, letter) => number * 26 + parseInt(letter, 36) - 9,
+    0,
+  );
+
+const countGridCells = sheetXml => {
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const [, letters, row] of sheetXml.matchAll(CELL_REFERENCE_PATTERN)) {
+    rowCount = Math.max(rowCount, Number(row));
+    columnCount = Math.max(columnCount, getColumnNumber(letters));
+  }
+  return rowCount * columnCount;
+};
+
+// read-excel-file inflates the whole archive and allocates each sheet as a dense
+// grid, so a small file with one value in a distant cell would exhaust the memory.
+const requireBoundedSize = bytes => {
+  let uncompressedBytes = 0;
+  const sheets = unzipSync(bytes, {
+    filter: ({ name, originalSize }) => {
+      uncompressedBytes += originalSize;
+      if (uncompressedBytes > MAX_UNCOMPRESSED_BYTES) {
+        throw createSizeError(
+          `the uncompressed workbook exceeds ${MAX_UNCOMPRESSED_BYTES} bytes`,
+        );
+      }
+      return name.includes('worksheets/');
     },
   });
-  return sizeBytes;
+  const cellCount = Object.values(sheets).reduce(
+    (total, sheet) => total + countGridCells(strFromU8(sheet)),
+    0,
+  );
+  if (cellCount > MAX_GRID_CELL_COUNT) {
+    throw createSizeError(
+      `the sheets span ${cellCount} cells; the limit is ${MAX_GRID_CELL_COUNT}`,
+    );
+  }
 };
 
 const readCell = cell => {
@@ -33,11 +68,7 @@ const readCell = cell => {
  */
 export const readWorkbook = async bytes => {
   try {
-    if (getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES) {
-      throw new AppError('import_workbook_too_large', {
-        message: `the uncompressed workbook exceeds ${MAX_UNCOMPRESSED_BYTES} bytes`,
-      });
-    }
+    requireBoundedSize(bytes);
     const sheets = await readExcelFile(new Uint8Array(bytes).buffer);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,

@@ -82,6 +82,8 @@ export const readTableRecords = (table, { columns, isHeaderImported }) => {
   return rows.map(row => ({
     rowNumber: row.rowNumber,
     problem: findRowProblem(row, table),
+    isSingleCell:
+      mappedColumns.length > 2 && row.cells.filter(getCellText).length === 1,
     values: mappedColumns.flatMap(column =>
       readColumnValues(column, row.cells),
     ),

@@ -10,14 +10,23 @@ import { decodeText } from './decodeText';
 const QUOTED_PRINTABLE_PATTERN = /^[^:]*;(?:ENCODING=)?QUOTED-PRINTABLE[;:]/i;
 const CHARSET_PATTERN = /;CHARSET="?([\w-]+)/i;
 
+// The vCard text type of ical.js leaves "\;" escaped; its iCalendar text type does not.
+const DESIGN = {
+  ...ICAL.design.vcard3,
+  value: {
+    ...ICAL.design.vcard3.value,
+    text: ICAL.design.icalendar.value.text,
+  },
+};
+
 /** Splits a card into content lines, joining folded lines and soft line breaks. */
 export const unfoldLines = physicalLines => {
   const contentLines = [];
   let isQuotedPrintable = false;
   physicalLines.forEach(line => {
     const parts = contentLines[contentLines.length - 1];
-    if (isQuotedPrintable && parts[parts.length - 1].endsWith('=')) {
-      parts.push(parts.pop().slice(0, -1), line);
+    if (isQuotedPrintable && parts[parts.length - 1].trimEnd().endsWith('=')) {
+      parts.push(parts.pop().trimEnd().slice(0, -1), line);
     } else if (parts && /^[ \t]/.test(line)) {
       parts.push(line.slice(1));
     } else if (line) {
@@ -31,11 +40,16 @@ export const unfoldLines = physicalLines => {
 const escapeText = text =>
   text.replace(/[\\,;]/g, '\\$&').replace(/\n/g, '\\n');
 
+// Decodes each run of escapes on its own, so that characters around it need not be ASCII.
+const decodeQuotedPrintable = (text, charset) =>
+  text.replace(/(?:=[0-9a-f]{2})+/gi, escapes =>
+    decodeText(latin1fromString(quotedPrintable.decode(escapes)), charset),
+  );
+
 const upgradeValue = (head, value, encoding) => {
   const charset = CHARSET_PATTERN.exec(head)?.[1] ?? encoding;
   const decodeComponent = QUOTED_PRINTABLE_PATTERN.test(`${head}:`)
-    ? text =>
-        decodeText(latin1fromString(quotedPrintable.decode(text)), charset)
+    ? text => decodeQuotedPrintable(text, charset)
     : text => text;
   return value
     .split(/(?<!\\);/)
@@ -69,7 +83,7 @@ export const parseContentLine = (line, { isVersion21, encoding }) => {
   const needsUpgrade = isVersion21 || QUOTED_PRINTABLE_PATTERN.test(line);
   const [name, parameters, , value] = ICAL.parse.property(
     needsUpgrade ? upgradeLine(line, encoding) : line,
-    ICAL.design.vcard3,
+    DESIGN,
   );
   return {
     name,

@@ -18,7 +18,7 @@ import {
 } from '../../../Redux/contactSelectors';
 import { makeStyles } from '../../../Themes';
 import FirstSyncGate from '../../FirstSyncGate';
-import usePullToSync from '../usePullToSync';
+import useManualSync from '../useManualSync';
 import ContactRow from './Items/ContactRow';
 
 const listItems = (groups, contactsByGroupId) =>
@@ -41,7 +41,7 @@ const ContactsScreen = () => {
   const format = useFormatters();
   const getName = useRecordName();
   const styles = useStyles();
-  const refreshProps = usePullToSync();
+  const sync = useManualSync();
   const contactIndex = useSelector(selectContactIndex);
   const groups = useSelector(selectSortedContactGroups);
   const [query, setQuery] = useState('');
@@ -128,7 +128,8 @@ const ContactsScreen = () => {
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
-          {...refreshProps}
+          refreshing={sync.isPending}
+          onRefresh={sync.run}
         />
       </FirstSyncGate>
     </Screen>

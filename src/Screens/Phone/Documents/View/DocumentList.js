@@ -8,7 +8,7 @@ import ListHeading from '../../../../Components/Phone/ListHeading';
 import { listFolderContents } from '../../../../Core/documents/folderTree';
 import { selectCopy, selectUploads } from '../../../../Redux/documentSelectors';
 import { makeStyles } from '../../../../Themes';
-import usePullToSync from '../../usePullToSync';
+import useManualSync from '../../useManualSync';
 import FileRow from '../Items/FileRow';
 import FolderTiles from '../Items/FolderTiles';
 import UploadRow from '../Items/UploadRow';
@@ -62,7 +62,7 @@ const DocumentList = ({ node, query, onOpenFolder }) => {
   const { t } = useTranslation('documents');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const refreshProps = usePullToSync();
+  const sync = useManualSync();
   const openFile = useFileOpener();
   const deferredQuery = useDeferredValue(query);
   const allUploads = useSelector(selectUploads);
@@ -127,7 +127,8 @@ const DocumentList = ({ node, query, onOpenFolder }) => {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      {...refreshProps}
+      refreshing={sync.isPending}
+      onRefresh={sync.run}
     />
   );
 };

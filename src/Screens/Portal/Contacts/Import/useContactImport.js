@@ -14,6 +14,7 @@ const useContactImport = ({ entries, contactGroupId, onDone }) => {
   const { crypto } = usePlatform();
   const contactsRef = useRef(null);
   const controllerRef = useRef(null);
+  const [envelopesById] = useState(() => new Map());
   const [storedCount, setStoredCount] = useState(null);
 
   const action = useAction(async () => {
@@ -28,6 +29,7 @@ const useContactImport = ({ entries, contactGroupId, onDone }) => {
       createContacts({
         contactGroupId,
         contacts: contactsRef.current.slice(startIndex),
+        envelopesById,
         signal: controllerRef.current.signal,
         onProgress: count => setStoredCount(startIndex + count),
       }),
