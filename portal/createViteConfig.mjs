@@ -23,6 +23,20 @@ const transformJsx = isDevelopment => ({
   },
 });
 
+/** The start page's address has no trailing slash, which Vite alone answers with an error. */
+const redirectToBase = name => ({
+  name: 'redirect-to-base',
+  configureServer: server => {
+    server.middlewares.use((request, response, next) => {
+      if (request.url === `/${name}`) {
+        response.writeHead(302, { location: `/${name}/` }).end();
+      } else {
+        next();
+      }
+    });
+  },
+});
+
 /**
  * Returns the Vite configuration of a react-native-web page that is served under
  * `/<name>/`. While Vite serves it, every other path goes to the API server.
@@ -38,6 +52,7 @@ export const createViteConfig = ({ name, root, mode, port }) => {
     plugins: [
       transformJsx(isDevelopment),
       react(),
+      redirectToBase(name),
       subsetIconFont(path.join(PROJECT_DIRECTORY, 'src')),
     ],
     resolve: {
@@ -55,6 +70,7 @@ export const createViteConfig = ({ name, root, mode, port }) => {
     build: {
       outDir: path.join(PROJECT_DIRECTORY, 'dist', name),
       emptyOutDir: true,
+      chunkSizeWarningLimit: 2000,
       // The content security policy allows no data: fonts.
       assetsInlineLimit: 0,
       rolldownOptions: { moduleTypes: MODULE_TYPES },

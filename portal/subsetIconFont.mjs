@@ -3,12 +3,11 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import subsetFont from 'subset-font';
 
-const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
 const require = createRequire(import.meta.url);
 
-/** Returns the glyph of every icon whose name is a string literal below `sourceDirectory`. */
+/** Returns the code point of every icon whose name is a string literal below `sourceDirectory`. */
 const findUsedGlyphs = async sourceDirectory => {
-  const glyphMap = require(`${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`);
+  const glyphMap = require('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json');
   const filePaths = await readdir(sourceDirectory, { recursive: true });
   const sources = await Promise.all(
     filePaths
@@ -18,23 +17,26 @@ const findUsedGlyphs = async sourceDirectory => {
   const literals = new Set(
     sources.join().match(/(?<=['"])[a-z0-9-]+(?=['"])/g),
   );
-  return Object.entries(glyphMap)
-    .filter(([name]) => literals.has(name))
-    .map(([, codePoint]) => String.fromCodePoint(codePoint))
-    .join('');
+  return Object.fromEntries(
+    Object.entries(glyphMap).filter(([name]) => literals.has(name)),
+  );
 };
 
-/** Vite plugin that cuts the icon font, 592 kB gzipped, down to the icons in use. */
+/** Vite plugin that cuts the icon font (592 kB gzipped) and its name table down to the icons in use. */
 export const subsetIconFont = sourceDirectory => ({
   name: 'subset-icon-font',
   apply: 'build',
   enforce: 'pre',
   load: {
-    filter: { id: /MaterialDesignIcons\.ttf\?url$/ },
+    filter: { id: /MaterialDesignIcons\.(json|ttf\?url)$/ },
     async handler(id) {
+      const usedGlyphs = await findUsedGlyphs(sourceDirectory);
+      if (id.endsWith('.json')) {
+        return JSON.stringify(usedGlyphs);
+      }
       const source = await subsetFont(
         await readFile(id.replace('?url', '')),
-        await findUsedGlyphs(sourceDirectory),
+        String.fromCodePoint(...Object.values(usedGlyphs)),
         { targetFormat: 'woff2', noLayoutClosure: true },
       );
       const referenceId = this.emitFile({

@@ -4,7 +4,7 @@ import { createForm, publishForm } from '../../src/Controllers/forms';
 import {
   createTenant,
   signIn,
-  signOut,
+  stopApp,
   startApp,
   unlock,
 } from '../../src/Controllers/session';
@@ -19,7 +19,7 @@ export const createTestEmail = () =>
   `user-${randomUUID().slice(0, 8)}@example.com`;
 
 /**
- * Starts the app without screens. `stop` signs out, which ends its timers and connections.
+ * Starts the app without screens. `stop` ends its timers and connections.
  *
  * @param {object} options The options of `createNodePlatform`.
  */
@@ -33,7 +33,7 @@ export const startHeadlessApp = async options => {
     dispatch: store.dispatch,
     getState: store.getState,
     services: store.dispatch((dispatch, getState, { services }) => services),
-    stop: () => store.dispatch(signOut()),
+    stop: () => store.dispatch(stopApp()),
   };
 };
 
