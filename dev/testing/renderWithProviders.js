@@ -36,3 +36,14 @@ export const renderWithProviders = async (
   await act(async () => {});
   return { ...result, platform, store };
 };
+
+/** Calls `useHook` inside the app's providers. Resolves to a ref with its latest result. */
+export const renderHookWithProviders = async (useHook, options) => {
+  const resultRef = { current: undefined };
+  const HookCaller = () => {
+    resultRef.current = useHook();
+    return null;
+  };
+  await renderWithProviders(<HookCaller />, options);
+  return resultRef;
+};

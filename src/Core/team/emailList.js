@@ -2,39 +2,32 @@ import { isEmailAddress } from '../credentials';
 
 export const MAX_INVITATION_COUNT = 100;
 
-const ENTRY_SEPARATORS = /[\r\n,;]/;
-const WORD_SEPARATORS = /[\s<>"()]+/;
-
-const getAddressWords = entry =>
-  entry
-    .split(WORD_SEPARATORS)
-    .filter(word => word.includes('@'))
-    .map(word => word.replace(/^mailto:/i, ''));
+const WORD_SEPARATORS = /[\s,;<>"()]+/;
+// A word that ends like a domain is an address whose @ is missing, not a name.
+const ADDRESS_LIKE_WORD = /@|\.[a-z]{2,}$/;
 
 /**
  * Reads addresses pasted from a mail program or a spreadsheet. Names beside an
  * address are ignored, and so is a repeated address in any letter case.
  * @param {string} text
  * @returns {{ emails: string[], invalidEntries: string[] }} `invalidEntries` holds
- *   malformed addresses and entries without one, so that nobody is left out silently.
+ *   malformed addresses and lines without one, so that nobody is left out silently.
  */
 export const parseEmailList = text => {
-  const emailsByLowerCase = new Map();
-  const invalidEntries = [];
-  // Commas inside a quoted name do not separate entries.
-  const entries = text.replace(/"[^"@\n]*"/g, ' ').split(ENTRY_SEPARATORS);
+  const entries = text.split('\n').flatMap(line => {
+    const words = line
+      .split(WORD_SEPARATORS)
+      .filter(word => ADDRESS_LIKE_WORD.test(word));
+    return words.length > 0
+      ? words.map(word => word.replace(/^mailto:/i, ''))
+      : [line.trim()];
+  });
+  const emails = entries
+    .filter(isEmailAddress)
+    .map(email => email.toLowerCase());
 
-  entries
-    .map(entry => entry.trim())
-    .filter(Boolean)
-    .forEach(entry => {
-      const words = getAddressWords(entry);
-      if (words.length === 0 || !words.every(isEmailAddress)) {
-        invalidEntries.push(entry);
-      } else {
-        words.forEach(word => emailsByLowerCase.set(word.toLowerCase(), word));
-      }
-    });
-
-  return { emails: [...emailsByLowerCase.values()], invalidEntries };
+  return {
+    emails: [...new Set(emails)],
+    invalidEntries: entries.filter(entry => entry && !isEmailAddress(entry)),
+  };
 };
