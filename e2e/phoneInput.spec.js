@@ -1,4 +1,8 @@
-import { createLabelledField as field } from '../dev/testing/serviceReportSchema';
+import {
+  createLabelledField as field,
+  createSchema,
+} from '../dev/testing/serviceReportSchema';
+import { getFormVersionAssociatedData } from '../src/Core/crypto';
 import { restartPhone } from './support/phoneDevice';
 import {
   fillField,
@@ -107,4 +111,31 @@ test('a picker of 10,000 options draws few rows, and its search ignores case and
   await submitForm(page);
 
   expect(await readSentValues()).toEqual({ article: 'Überdruckventil Café' });
+});
+
+test('a form with an unknown field type asks for an update', async ({
+  tenant,
+  openPhone,
+}) => {
+  const form = await tenant.publishForm({
+    name: 'Site visit',
+    schema: createSchema([field('site', 'text', 'Site')]),
+  });
+  const { cipher } = tenant.app.services;
+  await tenant.api.forms.publishForm(form.id, {
+    name: await cipher.encryptRecord(`form:${form.id}`, form.name),
+    version: 2,
+    revision: form.revision,
+    schema: await cipher.encryptRecord(
+      getFormVersionAssociatedData(form.id, 2),
+      createSchema([field('sketch', 'sketch', 'Sketch')]),
+    ),
+  });
+  const page = await openPhone(tenant.admin);
+
+  await page.getByRole('button', { name: 'Site visit' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Update Sealsheet to open this form' }),
+  ).toBeVisible();
 });

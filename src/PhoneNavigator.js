@@ -4,7 +4,10 @@ import { useMemo } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import ErrorBoundary from './Components/ErrorBoundary';
-import { selectSessionStatus } from './Redux/selectors';
+import {
+  selectInterruptedDraftId,
+  selectSessionStatus,
+} from './Redux/selectors';
 import ChangePasswordScreen from './Screens/Account/ChangePasswordScreen';
 import ForgotPasswordScreen from './Screens/Account/ForgotPasswordScreen';
 import KeyUnlockScreen from './Screens/Account/KeyUnlockScreen';
@@ -14,6 +17,7 @@ import SessionExpiredPrompt from './Screens/Account/View/SessionExpiredPrompt';
 import ContactDetailScreen from './Screens/Phone/Contacts/ContactDetailScreen';
 import DownloadSettingsScreen from './Screens/Phone/Documents/DownloadSettingsScreen';
 import FormFillScreen from './Screens/Phone/FormFill/FormFillScreen';
+import UpdateRequiredScreen from './Screens/Phone/FormFill/UpdateRequiredScreen';
 import HomeScreen from './Screens/Phone/Home/HomeScreen';
 import StartScreen from './Screens/Phone/Start/StartScreen';
 import SubmissionDetailScreen from './Screens/Phone/SubmissionDetail/SubmissionDetailScreen';
@@ -35,6 +39,7 @@ const ROUTES_BY_SESSION_STATUS = {
   ready: [
     { name: 'Home', component: HomeScreen },
     { name: 'FormFill', component: FormFillScreen },
+    { name: 'UpdateRequired', component: UpdateRequiredScreen },
     { name: 'SubmissionDetail', component: SubmissionDetailScreen },
     { name: 'ContactDetail', component: ContactDetailScreen },
     { name: 'DownloadSettings', component: DownloadSettingsScreen },
@@ -43,12 +48,17 @@ const ROUTES_BY_SESSION_STATUS = {
   ],
 };
 
+const createDraftState = draftId => ({
+  routes: [{ name: 'Home' }, { name: 'FormFill', params: { draftId } }],
+});
+
 const renderScreenLayout = ({ children }) => (
   <ErrorBoundary>{children}</ErrorBoundary>
 );
 
 const PhoneNavigator = () => {
   const sessionStatus = useSelector(selectSessionStatus);
+  const interruptedDraftId = useSelector(selectInterruptedDraftId);
   const { colors, mode } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -59,15 +69,20 @@ const PhoneNavigator = () => {
     [colors, mode],
   );
 
+  // A new key unmounts the old screens at once, before they can render a wiped store.
   return (
     <NavigationContainer
+      key={sessionStatus}
+      initialState={
+        sessionStatus === 'ready' && interruptedDraftId
+          ? createDraftState(interruptedDraftId)
+          : undefined
+      }
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
       <StatusBar barStyle="light-content" />
-      {/* A new key unmounts the old screens at once, before they can render a wiped store. */}
       <Stack.Navigator
-        key={sessionStatus}
         detachInactiveScreens={false}
         screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false, cardStyle: styles.card }}

@@ -8,8 +8,16 @@ const useOpenDraft = () => {
   const navigation = useNavigation();
 
   return useAction(
-    async thunk =>
-      navigation.navigate('FormFill', { draftId: await dispatch(thunk) }),
+    async thunk => {
+      try {
+        navigation.navigate('FormFill', { draftId: await dispatch(thunk) });
+      } catch (error) {
+        if (error.code !== 'update_required') {
+          throw error;
+        }
+        navigation.navigate('UpdateRequired');
+      }
+    },
     { isErrorToasted: true },
   );
 };

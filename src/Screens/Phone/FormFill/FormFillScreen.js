@@ -1,13 +1,13 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import EmptyState from '../../../Components/EmptyState';
 import ErrorState from '../../../Components/ErrorState';
 import Screen from '../../../Components/Phone/Screen';
 import SkeletonList from '../../../Components/SkeletonList';
 import { closeDraft, openDraft } from '../../../Controllers/drafts';
 import useLoader from '../../../Hooks/useLoader';
 import useToast from '../../../Hooks/useToast';
+import UpdateRequiredScreen from './UpdateRequiredScreen';
 import DraftForm from './View/DraftForm';
 
 const FormFillScreen = ({ navigation, route }) => {
@@ -34,26 +34,12 @@ const FormFillScreen = ({ navigation, route }) => {
     return <DraftForm key={draft.id} draft={draft} navigation={navigation} />;
   }
 
-  const renderContent = () => {
-    if (error?.code === 'update_required') {
-      return (
-        <EmptyState
-          icon="update"
-          title={t('updateRequired.title')}
-          message={t('updateRequired.message')}
-        />
-      );
-    }
-    return error ? (
-      <ErrorState error={error} onRetry={reload} />
-    ) : (
-      <SkeletonList />
-    );
-  };
-
+  if (error?.code === 'update_required') {
+    return <UpdateRequiredScreen navigation={navigation} />;
+  }
   return (
     <Screen title={t('title')} onBack={navigation.goBack} isScrollable>
-      {renderContent()}
+      {error ? <ErrorState error={error} onRetry={reload} /> : <SkeletonList />}
     </Screen>
   );
 };

@@ -14,7 +14,7 @@ import {
   createTestTenant,
   startSignedInApp,
 } from '../../../../dev/testing/testAccounts';
-import { createDraft } from '../../../Controllers/drafts';
+import { createDraft, updateDraft } from '../../../Controllers/drafts';
 import { MAX_PHOTO_BYTES } from '../../../Core/limits';
 import { browserComponents } from '../../../Platform/Browser/browserComponents';
 import { selectOutboxItems } from '../../../Redux/selectors';
@@ -36,18 +36,11 @@ beforeEach(async () => {
   tenant = await createTestTenant({ serverUrl: server.url });
 });
 afterEach(async () => {
-  screen.unmount();
   await app.stop();
   await tenant.stop();
 });
 
-const renderDraft = async fields => {
-  const form = await tenant.publishForm({
-    name: 'Site visit',
-    schema: createSchema(fields),
-  });
-  app = await startSignedInApp(tenant.admin, { components: browserComponents });
-  const draftId = await app.dispatch(createDraft({ formId: form.id }));
+const renderDraft = async draftId => {
   await renderWithProviders(
     <NavigationContainer>
       <Stack.Navigator
@@ -65,6 +58,15 @@ const renderDraft = async fields => {
     app,
   );
   await screen.findByRole('button', { name: 'Submit' });
+};
+
+const createTestDraft = async fields => {
+  const form = await tenant.publishForm({
+    name: 'Site visit',
+    schema: createSchema(fields),
+  });
+  app = await startSignedInApp(tenant.admin, { components: browserComponents });
+  return app.dispatch(createDraft({ formId: form.id }));
 };
 
 const pressButton = name =>
@@ -89,10 +91,12 @@ const waitForSentSubmissions = async () => {
 };
 
 test('a photo over the limit is refused at capture, and the form can still be sent', async () => {
-  await renderDraft([
-    field('site', 'text', 'Site'),
-    field('photos', 'photo', 'Photos'),
-  ]);
+  await renderDraft(
+    await createTestDraft([
+      field('site', 'text', 'Site'),
+      field('photos', 'photo', 'Photos'),
+    ]),
+  );
   const photo = createFakePickedFile({
     name: 'large.jpg',
     mime: 'image/jpeg',
@@ -111,10 +115,25 @@ test('a photo over the limit is refused at capture, and the form can still be se
 });
 
 test('a double tap on Submit sends one submission', async () => {
-  await renderDraft([field('site', 'text', 'Site')]);
+  await renderDraft(await createTestDraft([field('site', 'text', 'Site')]));
 
   pressButton('Submit');
   pressButton('Submit');
 
   expect(await waitForSentSubmissions()).toHaveLength(1);
+});
+
+test('answers that no longer have a field are listed', async () => {
+  const draftId = await createTestDraft([field('site', 'text', 'Site')]);
+  const orphanedValues = [
+    {
+      field: field('pressure', 'number', 'Pressure', { unit: 'bar' }),
+      value: 2.5,
+    },
+  ];
+  app.dispatch(updateDraft(draftId, { orphanedValues }));
+
+  await renderDraft(draftId);
+
+  expect(screen.getByText(/Pressure: 2.5.bar/)).toBeOnTheScreen();
 });

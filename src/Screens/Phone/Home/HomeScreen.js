@@ -1,7 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
-import { selectInterruptedDraftId } from '../../../Redux/selectors';
 import ContactsScreen from '../Contacts/ContactsScreen';
 import DocumentsScreen from '../Documents/DocumentsScreen';
 import FormsScreen from '../Forms/FormsScreen';
@@ -24,26 +21,16 @@ const renderTabBar = props => <TabBar {...props} />;
 
 const renderScreenLayout = ({ children }) => <TabScene>{children}</TabScene>;
 
-const HomeScreen = ({ navigation }) => {
-  const interruptedDraftId = useSelector(selectInterruptedDraftId);
-
-  useEffect(() => {
-    if (interruptedDraftId) {
-      navigation.navigate('FormFill', { draftId: interruptedDraftId });
-    }
-  }, [navigation, interruptedDraftId]);
-
-  return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
-    >
-      {TAB_ROUTES.map(route => (
-        <Tabs.Screen key={route.name} {...route} />
-      ))}
-    </Tabs.Navigator>
-  );
-};
+const HomeScreen = () => (
+  <Tabs.Navigator
+    tabBar={renderTabBar}
+    screenLayout={renderScreenLayout}
+    screenOptions={{ headerShown: false }}
+  >
+    {TAB_ROUTES.map(route => (
+      <Tabs.Screen key={route.name} {...route} />
+    ))}
+  </Tabs.Navigator>
+);
 
 export default HomeScreen;

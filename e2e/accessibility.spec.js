@@ -1,0 +1,3 @@
+import './accessibility/library';
+import './accessibility/phone';
+import './accessibility/submissions';
