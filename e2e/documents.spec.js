@@ -175,11 +175,15 @@ test('deleting a file removes its blob', async ({
   openPortal,
 }) => {
   const folder = await createSharedFolder(tenant, { name: 'Drafts' });
-  const { blobId } = await uploadDocument(tenant.app, folder, 'List.txt');
-  const hasBlobFile = async () =>
-    (await readdir(stack.blobDirectory, { recursive: true })).some(path =>
-      path.includes(blobId),
+  await uploadDocument(tenant.app, folder, 'List.txt');
+  const hasBlobFile = async () => {
+    const options = { recursive: true, withFileTypes: true };
+    const entries = await readdir(
+      `${stack.blobDirectory}/${tenant.id}`,
+      options,
     );
+    return entries.some(entry => entry.isFile());
+  };
   expect(await hasBlobFile()).toBe(true);
   const portal = await openPortal(tenant.admin);
   await openPortalFolder(portal, 'Drafts');
@@ -257,7 +261,7 @@ test('an outdated copy opens until Settings lets the new version download', asyn
   expect(await readFile()).toBe('Old prices');
 
   await openTab(phone, 'Settings');
-  await phone.getByRole('button', { name: 'Downloads' }).click();
+  await phone.getByRole('button', { name: 'Downloaded files' }).click();
   await phone.getByRole('switch', { name: 'Use mobile data' }).click();
   await phone.getByRole('button', { name: 'Back' }).click();
   await openTab(phone, 'Documents');

@@ -1,5 +1,21 @@
 import { getRowPosition } from '../../../Components/Phone/ListRow';
 
+const MAX_COLUMN_COUNT = 4;
+const COLUMN_WIDTH = 120;
+const WIDE_COLUMN_WIDTH = 170;
+const LONG_WORD_PATTERN = /[^\s-]{10}/;
+
+/** Returns the column count of the folder grid. Long words get wider tiles, so that they do not break. */
+export const getColumnCount = (folderNodes, width) => {
+  const hasLongWord = folderNodes.some(({ folder }) =>
+    LONG_WORD_PATTERN.test(folder.name ?? ''),
+  );
+  const count = Math.floor(
+    width / (hasLongWord ? WIDE_COLUMN_WIDTH : COLUMN_WIDTH),
+  );
+  return Math.max(1, Math.min(MAX_COLUMN_COUNT, count));
+};
+
 const listTileRows = (folderNodes, columnCount) =>
   Array.from(
     { length: Math.ceil(folderNodes.length / columnCount) },

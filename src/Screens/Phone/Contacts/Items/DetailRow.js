@@ -7,6 +7,9 @@ import Touchable from '../../../../Components/Touchable';
 import { makeStyles } from '../../../../Themes';
 import useContactLinks from '../useContactLinks';
 
+// Lets a long e-mail address wrap before its domain.
+const ZERO_WIDTH_SPACE = '\u200B';
+
 /** One value of a contact with a copy button. A press opens `url`, if there is one. */
 const DetailRow = ({ icon, label, value, url }) => {
   const { t } = useTranslation('contacts');
@@ -25,7 +28,9 @@ const DetailRow = ({ icon, label, value, url }) => {
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
-          <Text variant="bodyLarge">{value}</Text>
+          <Text variant="bodyLarge">
+            {value.replace('@', `${ZERO_WIDTH_SPACE}@`)}
+          </Text>
         </View>
       </Container>
       <IconButton

@@ -156,7 +156,7 @@ const FileRow = ({ file, position, isFolderShown, onOpen }) => {
 
 const useStyles = makeStyles(({ spacing }) => ({
   indicator: { marginRight: spacing.xs },
-  progress: { marginTop: spacing.xs },
+  progress: { marginVertical: spacing.xs },
 }));
 
 export default FileRow;

@@ -12,11 +12,8 @@ import useManualSync from '../../useManualSync';
 import FileRow from '../Items/FileRow';
 import FolderTiles from '../Items/FolderTiles';
 import UploadRow from '../Items/UploadRow';
-import { listDocumentItems } from '../listItems';
+import { getColumnCount, listDocumentItems } from '../listItems';
 import useFileOpener from '../useFileOpener';
-
-const MIN_TILE_WIDTH = 124;
-const MAX_COLUMN_COUNT = 4;
 
 const FilesHeading = ({ files }) => {
   const { t } = useTranslation('documents');
@@ -66,18 +63,12 @@ const DocumentList = ({ node, query, onOpenFolder }) => {
   const openFile = useFileOpener();
   const deferredQuery = useDeferredValue(query);
   const allUploads = useSelector(selectUploads);
-  const columnCount = Math.max(
-    1,
-    Math.min(
-      MAX_COLUMN_COUNT,
-      Math.floor(width / (MIN_TILE_WIDTH * fontScale)),
-    ),
-  );
 
   const contents = useMemo(
     () => listFolderContents(node, deferredQuery),
     [node, deferredQuery],
   );
+  const columnCount = getColumnCount(contents.folderNodes, width / fontScale);
   const items = useMemo(() => {
     const uploads = allUploads.filter(
       upload => !node.folder || upload.folderId === node.id,
