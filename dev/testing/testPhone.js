@@ -86,11 +86,19 @@ export const startTestPhone = async ({
     if (!isLive) {
       platform.createWebSocket = createUnconnectedSocket;
     }
-    const { dispatch, getState } = createAppStore(platform);
+    const store = createAppStore(platform);
+    const { dispatch, getState } = store;
     const services = dispatch(
       (...thunkArguments) => thunkArguments[2].services,
     );
-    Object.assign(phone, { platform, controls, dispatch, getState, services });
+    Object.assign(phone, {
+      platform,
+      controls,
+      store,
+      dispatch,
+      getState,
+      services,
+    });
     await dispatch(startApp());
   };
 

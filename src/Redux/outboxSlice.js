@@ -17,8 +17,8 @@ const outboxSlice = createSlice({
     outboxItemStored: (state, { payload: item }) => {
       state.itemsById[item.id] = item;
     },
-    outboxItemChanged: (state, { payload: { id, changes } }) => {
-      if (state.itemsById[id]) {
+    outboxItemsChanged: (state, { payload: { ids, changes } }) => {
+      for (const id of ids.filter(candidate => state.itemsById[candidate])) {
         Object.assign(state.itemsById[id], changes);
       }
     },
@@ -47,7 +47,7 @@ const outboxSlice = createSlice({
 export const {
   outboxLoaded,
   outboxItemStored,
-  outboxItemChanged,
+  outboxItemsChanged,
   outboxItemsRemoved,
   sendProgressed,
   sendEnded,

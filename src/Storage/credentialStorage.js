@@ -28,10 +28,6 @@ export const saveSession = (secureStorage, session) =>
     isPersistent: session.isRemembered,
   });
 
-/** Deletes the token and the account details. */
-export const deleteSession = secureStorage =>
-  secureStorage.removeItem(SESSION_ITEM);
-
 /** Resolves to `{ key, isRemembered }`, or null. */
 export const readStoredKey = async (secureStorage, accountId) =>
   JSON.parse(await secureStorage.getItem(getKeyItem(accountId)));
@@ -52,3 +48,9 @@ export const saveStoredKey = async (
 /** Deletes the tenant key of one account. */
 export const deleteStoredKey = (secureStorage, accountId) =>
   secureStorage.removeItem(getKeyItem(accountId));
+
+/** Deletes the tenant key of one account, and then the session with its token. */
+export const deleteCredentials = async (secureStorage, accountId) => {
+  await deleteStoredKey(secureStorage, accountId);
+  await secureStorage.removeItem(SESSION_ITEM);
+};

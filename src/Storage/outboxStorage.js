@@ -47,13 +47,13 @@ const buildSelect = columns =>
 
 const getColumnNames = row => Object.keys(row).map(key => COLUMNS[key]);
 
-const buildUpdateStatement = (id, changes) => [
+const buildUpdateStatement = (ids, changes) => [
   `UPDATE outbox_items
    SET ${getColumnNames(changes)
      .map(column => `${column} = ?`)
      .join(', ')}
-   WHERE id = ?`,
-  [...Object.values(changes), id],
+   WHERE id IN (SELECT value FROM json_each(?))`,
+  [...Object.values(changes), JSON.stringify(ids)],
 ];
 
 const buildRetainStatement = schemaEnvelope => [
@@ -140,7 +140,7 @@ export const updateOutboxRow = (
   { blobIds, schemaEnvelope } = {},
 ) =>
   database.executeBatch([
-    buildUpdateStatement(id, changes),
+    buildUpdateStatement([id], changes),
     ...(schemaEnvelope ? [buildRetainStatement(schemaEnvelope)] : []),
     ...(blobIds
       ? [
@@ -149,6 +149,10 @@ export const updateOutboxRow = (
         ]
       : []),
   ]);
+
+/** Applies the same `changes` to several items. */
+export const updateOutboxRows = (database, ids, changes) =>
+  database.execute(...buildUpdateStatement(ids, changes));
 
 /** Deletes items, their attachment rows and the form versions that only they use. */
 export const deleteOutboxRows = (database, ids) =>

@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { concatenateBytes } from '../../Core/crypto';
 import { AppError } from '../../Core/errors';
 import { MAX_PHOTO_BYTES } from '../../Core/limits';
@@ -29,5 +29,5 @@ export const loadAttachmentBytes =
 export const loadAttachmentUri = attachment => async dispatch => {
   const mime = attachment.mime === 'image/png' ? 'image/png' : 'image/jpeg';
   const bytes = await dispatch(loadAttachmentBytes(attachment));
-  return `data:${mime};base64,${fromByteArray(bytes)}`;
+  return `data:${mime};base64,${toBase64(bytes)}`;
 };

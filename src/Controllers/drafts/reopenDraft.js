@@ -26,7 +26,7 @@ export const reopenAsDraft = id => async (dispatch, getState) => {
   const item = selectStoredOutboxItem(getState(), id);
   requireItemState(item, ['failed', 'draft']);
   if (item.errorCode !== 'id_conflict') {
-    await dispatch(updateDeliveryState(id, DRAFT_CHANGES));
+    await dispatch(updateDeliveryState([id], DRAFT_CHANGES));
     return id;
   }
   // The server has other content under this id, so the draft needs new ids.

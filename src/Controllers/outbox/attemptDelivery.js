@@ -49,7 +49,9 @@ const deliverItem =
     const sentAt =
       selectStoredOutboxItem(getState(), id)?.sentAt ?? clock.now();
     const changes = { ...QUEUED_CHANGES, state: 'sent', sentAt, sentEpoch };
-    await dispatch(updateDeliveryState(id, { ...changes, updatedAt: sentAt }));
+    await dispatch(
+      updateDeliveryState([id], { ...changes, updatedAt: sentAt }),
+    );
   };
 
 /** Makes one attempt to send a queued item, and records the result. */
@@ -62,7 +64,7 @@ export const attemptDelivery =
       const error = reportUnexpectedError(platform, sessionSignal, cause);
       if (!sessionSignal.aborted) {
         const changes = getFailureChanges(item, error, platform.clock.now());
-        await dispatch(updateDeliveryState(item.id, changes));
+        await dispatch(updateDeliveryState([item.id], changes));
       }
     }
   };

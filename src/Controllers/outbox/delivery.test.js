@@ -10,6 +10,7 @@ import { createPhoto, createRequestGate } from '../../../dev/testing/testPhone';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { selectIsTrialEnded } from '../../Redux/selectors';
 import {
+  closeDraft,
   deleteOutboxItem,
   openDraft,
   reopenAsDraft,
@@ -279,6 +280,7 @@ test('a retry that is due after the clock was set back is not postponed', async 
 test('a sent item is kept for 30 days, and a draft for ever', async () => {
   const { phone, form } = await setUp();
   const draftId = await phone.fillDraft(form.id);
+  await phone.dispatch(closeDraft(draftId));
   const sentId = await phone.submitForm(form.id, { photos: [PHOTOS[0]] });
   await phone.dispatch(sendOutboxNow());
   phone.controls.setActive(false);

@@ -1,7 +1,7 @@
 import { getRecordAssociatedData } from '../../Core/crypto';
 import { AppError, throwIfAborted } from '../../Core/errors';
 import {
-  outboxItemChanged,
+  outboxItemsChanged,
   outboxItemsRemoved,
   outboxLoaded,
 } from '../../Redux/outboxSlice';
@@ -15,7 +15,7 @@ import {
   listOutboxRows,
   listSentIds,
   readOutboxRow,
-  updateOutboxRow,
+  updateOutboxRows,
 } from '../../Storage/outboxStorage';
 
 /** The changes that queue an item for an immediate first attempt. */
@@ -77,14 +77,14 @@ export const loadOutbox =
   };
 
 /**
- * Records the delivery state of an item. Redux changes even if the write fails:
+ * Records the delivery state of items. Redux changes even if the write fails:
  * a phone with a full disk must go on sending, and a resend is harmless.
  */
 export const updateDeliveryState =
-  (id, changes) =>
+  (ids, changes) =>
   async (dispatch, getState, { services: { database } }) => {
-    dispatch(outboxItemChanged({ id, changes }));
-    await ignoreFullStorage(updateOutboxRow(database, id, changes));
+    dispatch(outboxItemsChanged({ ids, changes }));
+    await ignoreFullStorage(updateOutboxRows(database, ids, changes));
   };
 
 /** Awaits a write that only saves repeated work, and tolerates a full disk. */

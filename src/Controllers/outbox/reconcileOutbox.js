@@ -41,11 +41,12 @@ export const reconcileOutbox =
         ? item.sentEpoch !== epoch
         : item.state === 'failed' && selectIsRefusalLifted(getState(), item);
 
-    await Promise.all(
-      selectStoredOutboxItems(getState())
-        .filter(needsQueueing)
-        .map(({ id }) => dispatch(updateDeliveryState(id, QUEUED_CHANGES))),
-    );
+    const ids = selectStoredOutboxItems(getState())
+      .filter(needsQueueing)
+      .map(({ id }) => id);
+    if (ids.length > 0) {
+      await dispatch(updateDeliveryState(ids, QUEUED_CHANGES));
+    }
     await dispatch(deleteSentItems(clock.now() - SENT_RETENTION_MS));
 
     // The sync has shown that the server is reachable again.

@@ -1,6 +1,6 @@
 import { MAX_RETRY_DELAY_MS } from '../../Core/retryDelay';
 import {
-  outboxItemChanged,
+  outboxItemsChanged,
   sendEnded,
   sendProgressed,
 } from '../../Redux/outboxSlice';
@@ -14,6 +14,9 @@ import { attemptDelivery } from './attemptDelivery';
 import { QUEUED_CHANGES, updateDeliveryState } from './outboxItems';
 
 const MAX_PARALLEL_SENDS = 3;
+
+const clearRetryTimes = ids =>
+  outboxItemsChanged({ ids, changes: { nextRetryAt: null } });
 
 /**
  * Lists the queued items, oldest first, without those that must arrive after
@@ -51,7 +54,7 @@ const startSend =
         return;
       }
       if (send.isRetryRequested) {
-        dispatch(outboxItemChanged({ id, changes: { nextRetryAt: null } }));
+        dispatch(clearRetryTimes([id]));
       }
       dispatch(sendEnded(id));
       dispatch(processOutbox());
@@ -94,14 +97,15 @@ export const processOutbox =
 export const skipBackoff =
   items =>
   (dispatch, getState, { services: { outbox } }) => {
-    for (const { id } of items.filter(item => item.state === 'queued')) {
-      const send = outbox.activeSends.get(id);
-      if (send) {
-        send.isRetryRequested = true;
-      } else {
-        dispatch(outboxItemChanged({ id, changes: { nextRetryAt: null } }));
-      }
+    const ids = items
+      .filter(item => item.state === 'queued')
+      .map(({ id }) => id);
+    for (const id of ids.filter(candidate =>
+      outbox.activeSends.has(candidate),
+    )) {
+      outbox.activeSends.get(id).isRetryRequested = true;
     }
+    dispatch(clearRetryTimes(ids));
     dispatch(processOutbox());
   };
 
@@ -121,7 +125,7 @@ export const sendOutboxNow =
 export const retryOutboxItem = id => async (dispatch, getState) => {
   const item = selectStoredOutboxItem(getState(), id);
   if (item?.state === 'failed') {
-    await dispatch(updateDeliveryState(id, QUEUED_CHANGES));
+    await dispatch(updateDeliveryState([id], QUEUED_CHANGES));
     dispatch(processOutbox());
   } else if (item) {
     dispatch(skipBackoff([item]));

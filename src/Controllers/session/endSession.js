@@ -1,10 +1,7 @@
 import { createApiClient } from '../../API/createApiClient';
 import { selectServerUrl } from '../../Redux/selectors';
 import { sessionEnded } from '../../Redux/sessionSlice';
-import {
-  deleteSession,
-  deleteStoredKey,
-} from '../../Storage/credentialStorage';
+import { deleteCredentials } from '../../Storage/credentialStorage';
 import { deleteAccountDatabase } from '../../Storage/database';
 import { clearRecords } from '../../Storage/recordStorage';
 import { runInBackground } from '../background';
@@ -29,11 +26,6 @@ export const closeSession = reason => async (dispatch, getState) => {
   const stopped = dispatch(stopApp());
   dispatch(sessionEnded({ serverUrl, reason }));
   await stopped;
-};
-
-const deleteCredentials = async (secureStorage, accountId) => {
-  await deleteStoredKey(secureStorage, accountId);
-  await deleteSession(secureStorage);
 };
 
 const deleteCache =

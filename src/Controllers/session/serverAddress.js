@@ -8,6 +8,10 @@ export const readLastServerUrl = async ({ config, kind, preferences }) =>
   (kind === 'phone' && (await preferences.getItem(SERVER_URL_PREFERENCE))) ||
   config.defaultServerUrl;
 
+/** Reports whether nobody has signed in on this installation of the phone app. */
+export const isNewInstallation = async ({ kind, preferences }) =>
+  kind === 'phone' && !(await preferences.getItem(SERVER_URL_PREFERENCE));
+
 /** Remembers the phone's server address for the next sign-in. */
 export const saveLastServerUrl = async ({ kind, preferences }, serverUrl) => {
   if (kind === 'phone') {

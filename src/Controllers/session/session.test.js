@@ -104,6 +104,14 @@ describe('sign-in and unlock', () => {
     expect(readKeychainText(phone)).not.toContain(key);
   });
 
+  test('a new installation does not inherit the keychain', async () => {
+    const { phone } = await setUp();
+    phone.disk.preferenceItems.clear();
+    await phone.restart();
+    expect(phone.select(selectSessionStatus)).toBe('signedOut');
+    expect(readKeychainText(phone)).toBe('');
+  });
+
   test('the app starts offline with its forms', async () => {
     const { phone } = await setUp();
     phone.setOnline(false);

@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { AppError } from '../errors';
 import { MAX_RECORD_BYTES } from '../limits';
 import { concatenateBytes } from './bytes';
@@ -65,7 +65,7 @@ export const createCipher = (
         });
       }
       const parts = await encryptBytes(associatedData, plaintext);
-      return [ENVELOPE_VERSION, ...parts.map(fromByteArray)].join(':');
+      return [ENVELOPE_VERSION, ...parts.map(part => toBase64(part))].join(':');
     },
 
     /** Resolves to the JSON value in `envelope`. */
@@ -77,8 +77,8 @@ export const createCipher = (
         }
         const plaintext = await decryptBytes(
           associatedData,
-          toByteArray(nonce),
-          toByteArray(ciphertext),
+          fromBase64(nonce),
+          fromBase64(ciphertext),
         );
         return JSON.parse(decoder.decode(plaintext));
       } catch (cause) {

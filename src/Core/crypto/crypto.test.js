@@ -1,6 +1,6 @@
 /** @jest-environment node */
 import { createHash, webcrypto } from 'node:crypto';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import fc from 'fast-check';
 import vectors from '../../../dev/fixtures/cryptoVectors.json';
 import { MAX_RECORD_BYTES } from '../limits';
@@ -22,7 +22,7 @@ const MEBIBYTE = 1024 * 1024;
 const importVectorKey = () => importTenantKey(webcrypto, vectors.tenantKey);
 
 const importVectorKeyWithNonces = nonces => {
-  const remainingNonces = nonces.map(toByteArray);
+  const remainingNonces = nonces.map(nonce => fromBase64(nonce));
   const crypto = {
     subtle: webcrypto.subtle,
     getRandomValues: () => remainingNonces.shift(),
@@ -68,7 +68,7 @@ describe('tenant key', () => {
     expect(await cipher.computeKeyCheck()).toBe(vectors.keyCheck);
   });
 
-  test.each(['', 'https://example.com', vectors.keySalt, '!'.repeat(43) + '='])(
+  test.each(['', 'https://example.com', vectors.keySalt, 'B'.repeat(43) + '='])(
     'refuses %p',
     text =>
       expect(importTenantKey(webcrypto, text)).rejects.toMatchObject({
@@ -129,7 +129,7 @@ describe('records', () => {
 
   test('refuses any malformed envelope with decryption_failed', async () => {
     const cipher = await importVectorKey();
-    const base64 = fc.uint8Array().map(fromByteArray);
+    const base64 = fc.uint8Array().map(part => toBase64(part));
     const envelopes = fc.oneof(
       fc.anything(),
       fc

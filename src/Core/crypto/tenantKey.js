@@ -1,13 +1,14 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { AppError } from '../errors';
 import { createCipher } from './cipher';
 
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
-const BASE64_KEY_PATTERN = /^[A-Za-z0-9+/]{43}=$/;
+// The last character before the padding holds 4 bits, so it has 16 values.
+const BASE64_KEY_PATTERN = /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/;
 
 const generateBase64 = (crypto, byteCount) =>
-  fromByteArray(crypto.getRandomValues(new Uint8Array(byteCount)));
+  toBase64(crypto.getRandomValues(new Uint8Array(byteCount)));
 
 const importRawKey = (crypto, keyBytes, algorithm, usages) =>
   crypto.subtle.importKey('raw', keyBytes, algorithm, false, usages);
@@ -39,7 +40,7 @@ export const normalizeTenantKey = text => {
  * @param {string} base64Key Whitespace is ignored.
  */
 export const importTenantKey = async (crypto, base64Key) => {
-  const keyBytes = toByteArray(normalizeTenantKey(base64Key));
+  const keyBytes = fromBase64(normalizeTenantKey(base64Key));
   const encoder = new TextEncoder();
 
   return {
@@ -53,7 +54,7 @@ export const importTenantKey = async (crypto, base64Key) => {
         await importRawKey(crypto, keyBytes, algorithm, ['sign']),
         encoder.encode('tenant-check'),
       );
-      return fromByteArray(new Uint8Array(signature));
+      return toBase64(new Uint8Array(signature));
     },
 
     /**
@@ -65,7 +66,7 @@ export const importTenantKey = async (crypto, base64Key) => {
         {
           name: 'HKDF',
           hash: 'SHA-256',
-          salt: toByteArray(keySalt),
+          salt: fromBase64(keySalt),
           info: encoder.encode(`local-store:${userId}`),
         },
         await importRawKey(crypto, keyBytes, { name: 'HKDF' }, ['deriveBits']),
