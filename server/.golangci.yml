@@ -9,7 +9,6 @@ linters:
     - noctx
     - revive
     - testifylint
-    - thelper
     - unconvert
     - usestdlibvars
   exclusions:

@@ -3,8 +3,7 @@ package apitest
 import (
 	"crypto/rand"
 	"encoding/base64"
-
-	"github.com/google/uuid"
+	"strings"
 
 	"sealsheet/server/internal/api"
 )
@@ -18,7 +17,7 @@ const (
 
 // NewEmail returns an unused address.
 func NewEmail() string {
-	return uuid.NewString() + "@example.com"
+	return strings.ToLower(rand.Text()) + "@example.com"
 }
 
 // NewDevice describes a phone.

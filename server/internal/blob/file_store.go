@@ -119,6 +119,11 @@ func (s *fileStore) syncDirectory(directoryPath string) error {
 	return directory.Sync()
 }
 
+func (s *fileStore) isFileMissing(filePath string) bool {
+	_, err := s.root.Stat(filePath)
+	return errors.Is(err, fs.ErrNotExist)
+}
+
 // isPartStored reports whether filePath already holds the bytes of part at its offset.
 func (s *fileStore) isPartStored(part *stagedPart, filePath string) (bool, error) {
 	file, err := s.root.Open(filePath)

@@ -6,11 +6,14 @@ package blob
 
 import (
 	"context"
+	"errors"
+	"io/fs"
 	"os"
 
 	"github.com/google/uuid"
 
 	"sealsheet/server/internal/access"
+	"sealsheet/server/internal/apperror"
 	"sealsheet/server/internal/database"
 	"sealsheet/server/internal/database/dbgen"
 )
@@ -51,5 +54,9 @@ func (s *Service) OpenBlob(ctx context.Context, actor access.Actor, blobID uuid.
 			return nil, err
 		}
 	}
-	return s.files.root.Open(getFilePath(actor.TenantID, row.FileID))
+	file, err := s.files.root.Open(getFilePath(actor.TenantID, row.FileID))
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil, apperror.New(apperror.CodeNotFound, "the file of blobId %s is missing from BLOB_DIRECTORY", blobID).WithCause(err)
+	}
+	return file, err
 }

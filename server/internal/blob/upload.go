@@ -114,6 +114,10 @@ func (s *Service) appendPart(ctx context.Context, tenantID, blobID, fileID uuid.
 	err := s.db.InTransaction(ctx, func(tx *database.Tx) error {
 		var err error
 		previousBytes, err = tx.LockBlob(ctx, dbgen.LockBlobParams{TenantID: tenantID, ID: blobID, FileID: fileID})
+		if previousBytes > 0 && s.files.isFileMissing(filePath) {
+			// A restore brought back the row without its file, so the uploader supplies it again.
+			previousBytes = 0
+		}
 		switch {
 		case database.IsNoRows(err):
 			// Cleanup removed the blob while the part was being received.

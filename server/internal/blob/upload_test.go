@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"fmt"
 	"net/http"
+	"os"
 	"testing"
 
 	"github.com/google/uuid"
@@ -190,4 +191,19 @@ func TestFullDiskGivesClearErrorAndRecovers(t *testing.T) {
 			assert.Equal(t, content, sendDownload(t, owner.Admin, blobID).Body)
 		})
 	}
+}
+
+func TestUploaderReplacesFileThatARestoreLacks(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	admin := server.CreateTenant(t).Admin
+	blobID, content := uuid.New(), apitest.NewBlobContent(200)
+	sendUpload(t, admin, blobID, content).RequireStatus(t, http.StatusOK)
+	require.NoError(t, os.Remove(server.ListBlobFiles(t)[0]))
+	sendDownload(t, admin, blobID).RequireError(t, apperror.CodeNotFound)
+
+	admin.SendBlobPart(t, blobID, content, 0, 100).RequireStatus(t, http.StatusOK)
+	admin.SendBlobPart(t, blobID, content, 100, 200).RequireStatus(t, http.StatusOK)
+
+	assert.Equal(t, content, sendDownload(t, admin, blobID).Body)
 }

@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"sealsheet/server/internal/database/dbgen"
 )
@@ -48,7 +49,7 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
-	poolConfig.AfterConnect = scanTimestampsInUTC
+	poolConfig.AfterConnect = registerTypes
 
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
@@ -61,7 +62,9 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	return &DB{Queries: dbgen.New(pool), Pool: pool}, nil
 }
 
-func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+// registerTypes transfers UUIDs without a conversion to text, and scans timestamps in UTC.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -75,7 +75,9 @@ func (c *Contract) LimitBody(next http.Handler) http.Handler {
 
 // ValidateRequest refuses parameters and bodies that do not match their schema.
 func (c *Contract) ValidateRequest(next http.Handler) http.Handler {
-	options := &openapi3filter.Options{SkipSettingDefaults: true}
+	// KeepValidatedValue hands handlers exactly what was validated. Decoding the body again would
+	// also bind properties whose names differ only in case, which the validator has not checked.
+	options := &openapi3filter.Options{SkipSettingDefaults: true, KeepValidatedValue: true}
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		route := c.getRoute(r)
 		input := &openapi3filter.RequestValidationInput{Request: r, Route: route, PathParams: getPathParameters(r), Options: options}

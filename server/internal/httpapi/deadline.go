@@ -26,7 +26,8 @@ func extendDeadlines(idleTimeout time.Duration) func(http.Handler) http.Handler 
 				_ = controller.SetReadDeadline(time.Now().Add(idleTimeout))
 				// The server inspects the body of its own request, so only a copy gets the wrapper.
 				r = r.WithContext(r.Context())
-				r.Body = &deadlineReader{ReadCloser: r.Body, controller: controller, idleTimeout: idleTimeout}
+				// Closing a body reads the rest of it, so that is left to the server, after the response.
+				r.Body = io.NopCloser(&deadlineReader{body: r.Body, controller: controller, idleTimeout: idleTimeout})
 			}
 			next.ServeHTTP(&deadlineWriter{ResponseWriter: w, controller: controller, idleTimeout: idleTimeout}, r)
 		})
@@ -34,7 +35,7 @@ func extendDeadlines(idleTimeout time.Duration) func(http.Handler) http.Handler 
 }
 
 type deadlineReader struct {
-	io.ReadCloser
+	body        io.Reader
 	controller  *http.ResponseController
 	idleTimeout time.Duration
 	err         error
@@ -46,7 +47,7 @@ func (r *deadlineReader) Read(buffer []byte) (int, error) {
 		return 0, r.err
 	}
 	_ = r.controller.SetReadDeadline(time.Now().Add(r.idleTimeout))
-	byteCount, err := r.ReadCloser.Read(buffer)
+	byteCount, err := r.body.Read(buffer)
 	if err != nil && !errors.Is(err, io.EOF) {
 		err = apperror.New(apperror.CodeRequestTimeout, "request body stalled or broke off").WithCause(err)
 	}

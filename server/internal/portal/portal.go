@@ -66,7 +66,8 @@ func serveFile(w http.ResponseWriter, r *http.Request, files fs.FS) {
 		w.Header().Set("Cache-Control", "no-cache")
 		http.ServeFileFS(w, r, files, name)
 	default:
-		w.Header().Set("Cache-Control", "no-cache")
+		// Revalidating by date would keep a newer index.html in the browser after a rollback.
+		w.Header().Set("Cache-Control", "no-store")
 		http.ServeFileFS(w, r, files, indexFile)
 	}
 }

@@ -43,7 +43,7 @@ func TestApplicationRouteGetsUncachedIndex(t *testing.T) {
 		response := requestPath(t, path, "")
 
 		assert.Equal(t, indexContent, response.Body.String(), path)
-		assert.Equal(t, "no-cache", response.Header().Get("Cache-Control"), path)
+		assert.Equal(t, "no-store", response.Header().Get("Cache-Control"), path)
 	}
 }
 
