@@ -1,6 +1,7 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import Button from '../../../../Components/Button';
 import FormRenderer from '../../../../Components/FormFields/FormRenderer';
 import Text from '../../../../Components/Text';
@@ -8,6 +9,7 @@ import TouchDensity from '../../../../Components/TouchDensity';
 import { usePlatform } from '../../../../Context/PlatformContext';
 import { createInitialValues } from '../../../../Core/form';
 import useToast from '../../../../Hooks/useToast';
+import { selectFormContacts } from '../../../../Redux/formContactSelectors';
 import { makeStyles } from '../../../../Themes';
 import { useEditor } from '../EditorContext';
 
@@ -16,6 +18,7 @@ const PreviewForm = ({ schema, selectedFieldId, onReset }) => {
   const styles = useStyles();
   const { clock } = usePlatform();
   const { showToast } = useToast();
+  const contacts = useSelector(state => selectFormContacts(state, schema));
   const rendererRef = useRef(null);
   const [values, setValues] = useState(() =>
     createInitialValues(schema, { nowMs: clock.now() }),
@@ -33,6 +36,7 @@ const PreviewForm = ({ schema, selectedFieldId, onReset }) => {
         ref={rendererRef}
         schema={schema}
         values={values}
+        contacts={contacts}
         onChange={setValues}
         selectedFieldId={selectedFieldId}
       />

@@ -1,6 +1,5 @@
-import { lazy, Suspense } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Spinner from '../../../../Components/Spinner';
+import ErrorBoundary from '../../../../Components/ErrorBoundary';
 import { locateField, moveField } from '../../../../Core/form/editing';
 import { makeStyles } from '../../../../Themes';
 import DragArea from '../DragAndDrop/DragArea';
@@ -8,9 +7,8 @@ import { useEditor } from '../EditorContext';
 import useFieldActions from '../useFieldActions';
 import FieldList from './FieldList';
 import Palette from './Palette';
+import PhonePreview from './PhonePreview';
 import SettingsPanel from './SettingsPanel';
-
-const PhonePreview = lazy(() => import('./PhonePreview'));
 
 const MIN_REGULAR_WINDOW_WIDTH = 1360;
 
@@ -43,9 +41,10 @@ const Workspace = ({ isPreviewShown }) => {
       </DragArea>
       {isPreviewShown && (
         <View style={isCompact ? styles.fillingPreview : styles.preview}>
-          <Suspense fallback={<Spinner isFilling />}>
+          {/* A failure in the preview must not unmount the unsaved form. */}
+          <ErrorBoundary>
             <PhonePreview />
-          </Suspense>
+          </ErrorBoundary>
         </View>
       )}
       <SettingsPanel isCompact={isCompact} />
