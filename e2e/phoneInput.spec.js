@@ -18,7 +18,7 @@ import { expect, test } from './support/phoneFormFixtures';
 const NUMBER_TEXTS = { a: '2,5', b: '2.5', c: '-0,5', d: '0' };
 const LANGUAGES = [
   { locale: 'en-GB', saveDraft: 'Save draft', submit: 'Submit' },
-  { locale: 'de-DE', saveDraft: 'Entwurf speichern', submit: 'Absenden' },
+  { locale: 'de-DE', saveDraft: 'Speichern', submit: 'Absenden' },
 ];
 
 const openFirstItem = page =>

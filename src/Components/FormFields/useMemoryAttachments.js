@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { useMemo } from 'react';
 import { usePlatform } from '../../Context/PlatformContext';
 import { createId } from '../../Core/crypto';
@@ -8,7 +8,7 @@ const createMemoryAttachments = platform => {
 
   const addImage = async ({ bytes, mime, width, height }) => {
     const blobId = createId(platform.crypto);
-    urisByBlobId.set(blobId, `data:${mime};base64,${fromByteArray(bytes)}`);
+    urisByBlobId.set(blobId, `data:${mime};base64,${toBase64(bytes)}`);
     return { blobId, mime, sizeBytes: bytes.length, width, height };
   };
 

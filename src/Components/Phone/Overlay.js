@@ -26,6 +26,6 @@ const Overlay = ({ label, children, ...modalProps }) => {
   );
 };
 
-const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ root: { flex: 1 } });
 
 export default Overlay;

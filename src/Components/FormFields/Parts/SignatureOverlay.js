@@ -78,10 +78,6 @@ const SignatureOverlay = ({ field, onSign, onClose }) => {
             contentContainerStyle={styles.details}
             keyboardShouldPersistTaps="handled"
           >
-            {isFormIncomplete && (
-              <Banner tone="warning" message={t('signature.incompleteForm')} />
-            )}
-            {Boolean(field.agreementText) && <Text>{field.agreementText}</Text>}
             <TextField
               label={t('signature.signerName')}
               isRequired
@@ -97,6 +93,10 @@ const SignatureOverlay = ({ field, onSign, onClose }) => {
                   : undefined
               }
             />
+            {Boolean(field.agreementText) && <Text>{field.agreementText}</Text>}
+            {isFormIncomplete && (
+              <Banner tone="warning" message={t('signature.incompleteForm')} />
+            )}
           </ScrollView>
           <View style={styles.padArea}>
             <components.SignaturePad
