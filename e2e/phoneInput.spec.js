@@ -1,7 +1,5 @@
-import {
-  createLabelledField as field,
-  createSchema,
-} from '../dev/testing/serviceReportSchema';
+import { createSchema } from '../dev/testing/formBuilders';
+import { createLabelledField as field } from '../dev/testing/serviceReportSchema';
 import { getFormVersionAssociatedData } from '../src/Core/crypto';
 import { restartPhone } from './support/phoneDevice';
 import {

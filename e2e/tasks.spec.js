@@ -1,7 +1,5 @@
-import {
-  createLabelledField as field,
-  createSchema,
-} from '../dev/testing/serviceReportSchema';
+import { createSchema } from '../dev/testing/formBuilders';
+import { createLabelledField as field } from '../dev/testing/serviceReportSchema';
 import { createTask } from '../src/Controllers/tasks';
 import { expect, test as baseTest } from './support/fixtures';
 import { fillField, getField } from './support/phoneForm';
@@ -11,7 +9,7 @@ const SCHEMA = createSchema(
     field('site', 'text', 'Site', { required: true }),
     field('pressure', 'number', 'Pressure', { required: true, max: 3 }),
   ],
-  'site',
+  { titleFieldId: 'site' },
 );
 
 const test = baseTest.extend({

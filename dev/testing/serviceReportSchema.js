@@ -1,19 +1,7 @@
-import { FORMAT_VERSION } from '../../src/Core/form';
+import { createField, createSchema } from './formBuilders';
 
-export const createLabelledField = (id, type, label, properties) => ({
-  id,
-  key: id,
-  type,
-  label,
-  required: false,
-  ...properties,
-});
-
-export const createSchema = (fields, titleFieldId = null) => ({
-  formatVersion: FORMAT_VERSION,
-  titleFieldId,
-  fields,
-});
+export const createLabelledField = (id, type, label, settings) =>
+  createField(type, id, { label, ...settings });
 
 const field = createLabelledField;
 const REQUIRED = { required: true };
@@ -83,5 +71,5 @@ export const SERVICE_REPORT_SCHEMA = createSchema(
       agreementText: 'I confirm the work and the parts listed above.',
     }),
   ],
-  'customer',
+  { titleFieldId: 'customer' },
 );

@@ -1,5 +1,5 @@
 import { readStoredSubmissions } from '../../dev/testing/readStoredSubmissions';
-import { createSchema } from '../../dev/testing/serviceReportSchema';
+import { createSchema } from '../../dev/testing/formBuilders';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { createTask } from '../../src/Controllers/tasks';
 import { expect, test as baseTest } from './fixtures';

@@ -3,10 +3,8 @@ import { createRef, useState } from 'react';
 import { createNodePlatform } from '../../../dev/fakes/createNodePlatform';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { SAMPLE_SIGNER } from '../../../dev/testing/sampleImages';
-import {
-  createLabelledField as field,
-  createSchema,
-} from '../../../dev/testing/serviceReportSchema';
+import { createSchema } from '../../../dev/testing/formBuilders';
+import { createLabelledField as field } from '../../../dev/testing/serviceReportSchema';
 import { FIELD_TYPES } from '../../Core/form';
 import { browserComponents } from '../../Platform/Browser/browserComponents';
 import { FIELD_COMPONENTS } from './fieldComponents';

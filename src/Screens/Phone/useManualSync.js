@@ -1,4 +1,5 @@
 import { useDispatch } from 'react-redux';
+import { runInBackground } from '../../Controllers/background';
 import { sendOutboxNow } from '../../Controllers/outbox';
 import { syncNow } from '../../Controllers/sync';
 import useAction from '../../Hooks/useAction';
@@ -7,10 +8,11 @@ import useAction from '../../Hooks/useAction';
 const useManualSync = () => {
   const dispatch = useDispatch();
 
-  return useAction(
-    () => Promise.all([dispatch(syncNow()), dispatch(sendOutboxNow())]),
-    { isErrorToasted: true },
-  );
+  return useAction(() => {
+    // An upload can take minutes, and shows its own progress.
+    dispatch(runInBackground(sendOutboxNow()));
+    return dispatch(syncNow());
+  });
 };
 
 export default useManualSync;

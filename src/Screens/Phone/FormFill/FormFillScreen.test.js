@@ -6,10 +6,8 @@ import { createFakePickedFile } from '../../../../dev/fakes/createFakePickedFile
 import { readStoredSubmissions } from '../../../../dev/testing/readStoredSubmissions';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { startServer } from '../../../../dev/testing/servers';
-import {
-  createLabelledField as field,
-  createSchema,
-} from '../../../../dev/testing/serviceReportSchema';
+import { createSchema } from '../../../../dev/testing/formBuilders';
+import { createLabelledField as field } from '../../../../dev/testing/serviceReportSchema';
 import {
   createTestTenant,
   startSignedInApp,
@@ -112,6 +110,33 @@ test('a photo over the limit is refused at capture, and the form can still be se
 
   const [submission] = await waitForSentSubmissions();
   expect(submission.payload.values).toEqual({ site: 'Bakery' });
+});
+
+test('Submit waits for a photo that is still being processed', async () => {
+  await renderDraft(
+    await createTestDraft([field('photos', 'photo', 'Photos')]),
+  );
+  let resolvePicker;
+  const pickerResult = new Promise(resolve => {
+    resolvePicker = resolve;
+  });
+  app.platform.controls.photoPickerResults.push(pickerResult);
+
+  pressButton('Add a photo to Photos');
+  await chooseSheetAction('Take a photo');
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  resolvePicker([
+    createFakePickedFile({
+      name: 'gauge.jpg',
+      mime: 'image/jpeg',
+      bytes: new Uint8Array(10),
+    }),
+  ]);
+  await screen.findByText('1 photo');
+  pressButton('Submit');
+
+  const [submission] = await waitForSentSubmissions();
+  expect(submission.payload.values.photos).toHaveLength(1);
 });
 
 test('a double tap on Submit sends one submission', async () => {

@@ -29,7 +29,7 @@ const DraftForm = ({ draft, navigation }) => {
   const dispatch = useDispatch();
   const { showToast } = useToast();
   const contacts = useSelector(state => selectFormContacts(state, schema));
-  const attachments = useDraftAttachments(id);
+  const { attachments, isCapturing } = useDraftAttachments(id);
   const allowLeave = useUnsavedDraftGuard(navigation, id);
   const formRef = useRef(null);
   const [values, setValues] = useState(draft.values);
@@ -121,7 +121,7 @@ const DraftForm = ({ draft, navigation }) => {
             title={t('saveDraft')}
             variant="outline"
             isLoading={save.isPending}
-            isDisabled={submit.isPending}
+            isDisabled={submit.isPending || isCapturing}
             style={styles.saveButton}
             onPress={() => save.run()}
           />
@@ -129,6 +129,7 @@ const DraftForm = ({ draft, navigation }) => {
             title={t('submit')}
             icon="lock-outline"
             isLoading={submit.isPending}
+            isDisabled={isCapturing}
             style={styles.submitButton}
             onPress={() => submit.run()}
           />
