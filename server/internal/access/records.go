@@ -67,8 +67,9 @@ func ListReadableFormIDs(ctx context.Context, queries *dbgen.Queries, actor Acto
 	return queries.ListReadableFormIDs(ctx, dbgen.ListReadableFormIDsParams{TenantID: actor.TenantID, UserID: actor.UserID})
 }
 
-// CanReadEveryForm reports whether a list of submissions needs no restriction to readable forms:
-// the actor is an admin, or submitterID limits the list to the actor's own submissions.
-func CanReadEveryForm(actor Actor, submitterID *uuid.UUID) bool {
-	return actor.Role == api.RoleAdmin || (submitterID != nil && *submitterID == actor.UserID)
+// NeedsFormRestriction reports whether a list of submissions must be limited to ListReadableFormIDs.
+// A list of the actor's own submissions need not be, nor an admin's list across all forms.
+func NeedsFormRestriction(actor Actor, formID, submitterID *uuid.UUID) bool {
+	isOwnList := submitterID != nil && *submitterID == actor.UserID
+	return !isOwnList && (formID != nil || actor.Role != api.RoleAdmin)
 }

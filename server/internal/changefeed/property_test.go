@@ -21,10 +21,12 @@ import (
 func TestAnIncrementalSyncEndsInTheStateOfAFirstSync(t *testing.T) {
 	runWithSeeds(t, []uint64{1, 2, 3, 4}, func(t *testing.T, s *scenario) {
 		t.Helper()
-		s.requireCorrectState(t, s.devices[0])
-		s.runWriters(t)
-		for _, device := range s.devices {
-			s.requireCorrectState(t, device)
+		// A later change can repair a missed one, so the state is checked after every short round.
+		for range roundCount {
+			s.runWriters(t)
+			for _, device := range s.devices {
+				s.requireCorrectState(t, device)
+			}
 		}
 	})
 }

@@ -3,8 +3,10 @@ package submission
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"crypto/sha256"
+	"errors"
 	"io"
 	"strconv"
 
@@ -21,6 +23,9 @@ import (
 	"sealsheet/server/internal/sliceutil"
 )
 
+// errRefusalOutdated means that a grant or a version was committed just after the insert was refused.
+var errRefusalOutdated error = apperror.New(apperror.CodeUnavailable, "the form changed while the submission was stored; send it again")
+
 // Service stores and reads submissions.
 type Service struct {
 	DB   *database.DB
@@ -29,11 +34,8 @@ type Service struct {
 
 // CreateSubmission stores a submission once. A repetition succeeds, whatever has changed since.
 func (service Service) CreateSubmission(ctx context.Context, actor access.Actor, request api.CreateSubmissionRequest) (api.SubmissionReceipt, error) {
-	if err := envelope.Validate("payload", request.Payload); err != nil {
+	if err := validateRequest(request); err != nil {
 		return api.SubmissionReceipt{}, err
-	}
-	if request.RevisesID != nil && *request.RevisesID == request.ID {
-		return api.SubmissionReceipt{}, apperror.New(apperror.CodeInvalidRequest, "revisesId must differ from id")
 	}
 	params := dbgen.InsertSubmissionParams{
 		TenantID: actor.TenantID, UserID: actor.UserID, ID: request.ID, RootID: request.ID,
@@ -41,6 +43,14 @@ func (service Service) CreateSubmission(ctx context.Context, actor access.Actor,
 		Payload: request.Payload, Attachments: sliceutil.Unique(request.Attachments), ContentHash: hashContent(actor, request),
 		RevisesID: request.RevisesID, TaskID: request.TaskID, CreatedAt: request.CreatedAt,
 	}
+	receipt, err := service.storeSubmission(ctx, actor, params)
+	if errors.Is(err, errRefusalOutdated) {
+		return service.storeSubmission(ctx, actor, params)
+	}
+	return receipt, err
+}
+
+func (service Service) storeSubmission(ctx context.Context, actor access.Actor, params dbgen.InsertSubmissionParams) (api.SubmissionReceipt, error) {
 	if access.RequireActiveTenant(actor) != nil {
 		return service.resolveRefusal(ctx, actor, params)
 	}
@@ -52,7 +62,18 @@ func (service Service) CreateSubmission(ctx context.Context, actor access.Actor,
 		return api.SubmissionReceipt{}, err
 	}
 	service.Feed.Notify(actor.TenantID, api.TopicSubmissions)
-	return api.SubmissionReceipt{ID: request.ID, RootID: row.RootID, ReceivedAt: row.ReceivedAt}, nil
+	return api.SubmissionReceipt{ID: params.ID, RootID: row.RootID, ReceivedAt: row.ReceivedAt}, nil
+}
+
+func validateRequest(request api.CreateSubmissionRequest) error {
+	if request.RevisesID != nil && *request.RevisesID == request.ID {
+		return apperror.New(apperror.CodeInvalidRequest, "revisesId must differ from id")
+	}
+	// A time that JSON cannot represent in UTC would fail every list that holds the submission.
+	if _, err := request.CreatedAt.UTC().MarshalText(); err != nil {
+		return apperror.New(apperror.CodeInvalidRequest, "createdAt is outside the years 0 to 9999")
+	}
+	return envelope.Validate("payload", request.Payload)
 }
 
 // insertSubmission takes the cheapest path that the submission allows: one statement, a transaction
@@ -115,7 +136,7 @@ func (service Service) getRefusalReason(ctx context.Context, actor access.Actor,
 	if database.IsNoRows(err) || (err == nil && params.SchemaNonce != nil && *params.SchemaNonce != version.SchemaNonce) {
 		return apperror.New(apperror.CodeFormVersionMissing, "formVersion %d of formId %s does not exist or has another schema", params.FormVersion, params.FormID)
 	}
-	return apperror.New(apperror.CodeUnavailable, "formId %s changed while the submission was stored; send it again", params.FormID).WithCause(err)
+	return cmp.Or(err, errRefusalOutdated)
 }
 
 // hashContent identifies a submission after its payload has been deleted.

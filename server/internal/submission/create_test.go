@@ -5,6 +5,7 @@ import (
 	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -73,6 +74,14 @@ func TestCreateRejectsPlaintext(t *testing.T) {
 	request.Payload = `{"customer":"Lindqvist Bakery"}`
 
 	f.requireRefusal(t, request, apperror.CodeInvalidEnvelope)
+}
+
+func TestCreateRejectsATimeThatListsCouldNotEncode(t *testing.T) {
+	f := setUp(t)
+	request := recordtest.NewSubmissionRequest(f.form.ID)
+	request.CreatedAt = time.Date(9999, time.December, 31, 23, 0, 0, 0, time.FixedZone("", -10*3600))
+
+	f.requireRefusal(t, request, apperror.CodeInvalidRequest)
 }
 
 func TestParallelResendsStoreOneSubmission(t *testing.T) {

@@ -40,16 +40,12 @@ type listEntry struct {
 func newQuery(ctx context.Context, tx *database.Tx, actor access.Actor, filter Filter) (*query, error) {
 	q := &query{arguments: pgx.StrictNamedArgs{}}
 	addFilter(q, "tenant_id = @tenant_id AND NOT is_deleted", "tenant_id", &actor.TenantID)
-	if !access.CanReadEveryForm(actor, filter.UserID) {
+	if access.NeedsFormRestriction(actor, filter.FormID, filter.UserID) {
 		formIDs, err := access.ListReadableFormIDs(ctx, tx.Queries, actor, filter.FormID)
 		if err != nil {
 			return nil, err
 		}
 		addFilter(q, "form_id = ANY (@form_ids)", "form_ids", &formIDs)
-	} else if filter.FormID != nil {
-		if err := access.RequireTarget(ctx, tx.Queries, actor.TenantID, api.TargetTypeForm, *filter.FormID); err != nil {
-			return nil, err
-		}
 	}
 	addFilter(q, "form_id = @form_id", "form_id", filter.FormID)
 	addFilter(q, "user_id = @user_id", "user_id", filter.UserID)

@@ -53,9 +53,18 @@ WITH record_changes AS (
     SELECT a.changed_at, e.record_id, e.record_type, e.audience, e.user_id, e.is_deleted, e.size_bytes,
         a.level, a.submissions_level
     FROM user_access a
-    JOIN sync_entries e ON e.tenant_id = a.tenant_id AND e.target_type = a.target_type AND e.target_id = a.target_id
+    CROSS JOIN LATERAL (
+        SELECT t.record_id, t.record_type, t.audience, t.user_id, t.is_deleted, t.size_bytes
+        FROM sync_entries t
+        WHERE t.tenant_id = a.tenant_id AND t.target_type = a.target_type AND t.target_id = a.target_id
+            AND t.changed_at <= a.changed_at AND (a.changed_at, t.record_id) > (@since::timestamptz, @after_id::uuid)
+            -- Implied by the line above; it lets the index scan start where the previous page ended.
+            AND t.record_id >= CASE WHEN a.changed_at = @since::timestamptz
+                THEN @after_id::uuid ELSE '00000000-0000-0000-0000-000000000000' END
+        ORDER BY t.record_id
+        LIMIT @row_limit::integer
+    ) e
     WHERE a.tenant_id = @tenant_id::uuid AND a.user_id = @user_id::uuid AND a.changed_at >= @since::timestamptz
-        AND e.changed_at <= a.changed_at AND (a.changed_at, e.record_id) > (@since::timestamptz, @after_id::uuid)
     ORDER BY a.changed_at, e.record_id
     LIMIT @row_limit::integer
 ), review_changes AS (
