@@ -1,3 +1,5 @@
+import './accessibility/account';
 import './accessibility/library';
+import './accessibility/team';
 import './accessibility/phone';
 import './accessibility/submissions';

@@ -1,6 +1,6 @@
 /** @jest-environment node */
 import { createFakePickedFile } from '../../../dev/fakes/createFakePickedFile';
-import { createField, createSchema } from '../../../dev/testing/';
+import { createField, createSchema } from '../../../dev/testing/formBuilders';
 import { startServer } from '../../../dev/testing/servers';
 import {
   createTestTenant,

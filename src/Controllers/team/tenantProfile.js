@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { getRecordAssociatedData } from '../../Core/crypto';
 import { selectTenant } from '../../Redux/selectors';
 import { storeRecord } from '../records';
@@ -21,7 +21,7 @@ export const pickLogo =
     const bytes = await photo
       .readBytes(0, photo.sizeBytes)
       .finally(photo.dispose);
-    return `data:${photo.mime};base64,${fromByteArray(bytes)}`;
+    return `data:${photo.mime};base64,${toBase64(bytes)}`;
   };
 
 /**

@@ -1,8 +1,9 @@
-import { getPathFromState } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { lazy } from 'react';
 import SignInScreen from '../Account/SignInScreen';
 
-const BASE_PATH = 'portal';
+const BASE_PATH = '/portal';
+const START_PATH = `${BASE_PATH}/`;
 
 /** Screens that need no session. A signed-in user who opens one with `isGuestOnly` is sent home. */
 export const ACCOUNT_ROUTES = [
@@ -106,12 +107,15 @@ export const ROUTES = [...ACCOUNT_ROUTES, ...WORKSPACE_ROUTES];
 
 export const LINKING = {
   prefixes: [],
-  // The start page keeps its trailing slash, under which the portal is served.
-  getPathFromState: (state, config) =>
-    getPathFromState(state, config).replace(
-      new RegExp(`^/${BASE_PATH}$`),
-      '$&/',
-    ),
+  // React Navigation would drop the trailing slash under which the portal is served.
+  getStateFromPath: (path, config) =>
+    path === START_PATH
+      ? { routes: [{ name: 'Dashboard' }] }
+      : getStateFromPath(path, config),
+  getPathFromState: (state, config) => {
+    const path = getPathFromState(state, config);
+    return path === BASE_PATH ? START_PATH : path;
+  },
   config: {
     path: BASE_PATH,
     screens: Object.fromEntries(ROUTES.map(({ name, path }) => [name, path])),
