@@ -1,8 +1,11 @@
 import { createCsvFile, CSV_MIME } from '../../Core/export/csv';
 import { toUniqueFileNames } from '../../Core/export/names';
+import { splitIntoChunks } from '../../Core/splitIntoChunks';
 import { getExportName, saveFile, saveZip } from './saveFile';
 import { scanSubmissions, WORKER_COUNT } from './scanSubmissions';
 import { runWithWorkers } from './workerPool';
+
+const CHUNKS_PER_TASK = 8;
 
 const encodeSheets = options => dispatch =>
   dispatch(
@@ -36,8 +39,8 @@ const encodeSheets = options => dispatch =>
 // Yields to the event loop between chunks, so that computing the archive's
 // checksums does not block the page.
 async function* paceChunks(chunks, clock) {
-  for (const chunk of chunks) {
-    yield chunk;
+  for (const batch of splitIntoChunks(chunks, CHUNKS_PER_TASK)) {
+    yield* batch;
     await new Promise(resolve => clock.setTimeout(resolve, 0));
   }
 }

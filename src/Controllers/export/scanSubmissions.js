@@ -29,6 +29,26 @@ const DEFAULT_PAGE_SIZE = 1000;
  * @property {string[]} unreadableIds
  */
 
+// Keeps a promise that is awaited later from counting as an unhandled rejection.
+const deferRejection = promise => {
+  promise.catch(() => {});
+  return promise;
+};
+
+/** Yields the records of each page, while the next page already downloads. */
+async function* readPages(api, query, signal) {
+  const requestPage = cursor =>
+    deferRejection(
+      api.submissions.exportSubmissions({ ...query, cursor }, { signal }),
+    );
+  let request = requestPage();
+  while (request) {
+    const { submissions, nextCursor } = await request;
+    request = nextCursor && requestPage(nextCursor);
+    yield submissions;
+  }
+}
+
 const loadExportForm = (id, t) => async dispatch => {
   const versions = (await dispatch(loadFormVersions(id))).filter(
     ({ schema }) => !getSchemaErrorCode(schema),
@@ -99,24 +119,15 @@ export const scanSubmissions =
     };
 
     onProgress?.({ stage: 'submissions', doneCount, totalCount });
-    let cursor;
-    do {
-      const { submissions: records, nextCursor } =
-        await api.submissions.exportSubmissions(
-          { ...query, cursor },
-          { signal },
-        );
+    for await (const records of readPages(api, query, signal)) {
       const forms = await dispatch(loadPageForms(records, formsById, t));
       const page = { ...settings, cryptoKey: cipher.cryptoKey, records, forms };
-      const task = pool.runTask(taskName, page);
-      // finishOldestPage reports a rejection; until then it must count as handled.
-      task.catch(() => {});
+      const task = deferRejection(pool.runTask(taskName, page));
       runningPages.push({ recordCount: records.length, task });
       if (runningPages.length > pool.size) {
         await finishOldestPage();
       }
-      cursor = nextCursor;
-    } while (cursor);
+    }
     while (runningPages.length > 0) {
       await finishOldestPage();
     }

@@ -15,12 +15,20 @@ export const listContactParts = contact =>
     contact.email,
   ].filter(Boolean);
 
+const padNumber = number => String(number).padStart(2, '0');
+
 // A spreadsheet has no time zones, so a timestamp is written in local time.
 const createDateTimeCell = timestamp => {
   const date = new Date(timestamp);
-  const localDate = new Date(date.getTime() - date.getTimezoneOffset() * 60000);
-  const text = localDate.toISOString().slice(0, 19).replace('T', ' ');
-  return { type: 'dateTime', text };
+  if (Number.isNaN(date.getTime())) {
+    return null;
+  }
+  const day = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  const time = [date.getHours(), date.getMinutes(), date.getSeconds()];
+  return {
+    type: 'dateTime',
+    text: `${day.map(padNumber).join('-')} ${time.map(padNumber).join(':')}`,
+  };
 };
 
 const createAttachmentCell = (value, pathPrefix, files) =>

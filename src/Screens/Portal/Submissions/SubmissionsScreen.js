@@ -7,6 +7,7 @@ import useSubmissionList from './useSubmissionList';
 import ExportButtons from './View/ExportButtons';
 import ExportDialog from './View/ExportDialog';
 import FilterBar from './View/FilterBar';
+import SearchStatus from './View/SearchStatus';
 import SubmissionDrawer from './View/SubmissionDrawer';
 import SubmissionTable from './View/SubmissionTable';
 
@@ -84,6 +85,9 @@ const SubmissionsScreen = ({ navigation, route }) => {
         onCriteriaChange={changes => setCriteria({ ...criteria, ...changes })}
         onSearchTextChange={setTypedText}
       />
+      {list.search && (
+        <SearchStatus search={list.search} onOpen={openSubmission} />
+      )}
       <SubmissionTable
         list={list}
         formId={formId}

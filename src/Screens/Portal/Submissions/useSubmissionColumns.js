@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { loadFormVersion } from '../../../Controllers/records';
 import { getSchemaErrorCode } from '../../../Controllers/submissions/decryptSubmission';
@@ -13,6 +14,7 @@ import SubmitterCell from './Items/SubmitterCell';
 import TitleCell from './Items/TitleCell';
 
 const MAX_ANSWER_COLUMN_COUNT = 30;
+const MIN_WIDTH_FOR_FORM_COLUMN = 1280;
 
 const useLatestSchema = formId => {
   const dispatch = useDispatch();
@@ -53,7 +55,8 @@ const useSubmissionColumns = ({ formId, activeId, order, onOrderChange }) => {
   const formatters = useFormatters();
   const schema = useLatestSchema(formId);
   const titleField = schema && findField(schema.fields, schema.titleFieldId);
-  const hasFormColumn = !formId && !activeId;
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_FORM_COLUMN;
+  const hasFormColumn = isWide && !formId && !activeId;
 
   const titleColumn = {
     key: 'title',
@@ -74,7 +77,9 @@ const useSubmissionColumns = ({ formId, activeId, order, onOrderChange }) => {
       key: 'userName',
       title: t('columns.submittedBy'),
       minWidth: 150,
-      render: ({ userName }) => <SubmitterCell name={userName} />,
+      render: ({ id, userName }) => (
+        <SubmitterCell name={userName} isOnTint={id === activeId} />
+      ),
     },
     {
       key: 'receivedAt',
@@ -91,7 +96,12 @@ const useSubmissionColumns = ({ formId, activeId, order, onOrderChange }) => {
       key: 'reviewState',
       title: t('columns.review'),
       width: 142,
-      render: submission => <ReviewPill submission={submission} />,
+      render: submission => (
+        <ReviewPill
+          submission={submission}
+          isOnTint={submission.id === activeId}
+        />
+      ),
     },
   ];
   const answerColumns =

@@ -3,7 +3,7 @@ import Banner from '../../../../Components/Banner';
 const MAX_LINE_COUNT = 50;
 
 /** A warning that names the records or files it concerns, one a line. */
-const IdListBanner = ({ title, lines, style }) => {
+const IdListBanner = ({ title, lines }) => {
   if (!lines?.length) {
     return null;
   }
@@ -15,7 +15,6 @@ const IdListBanner = ({ title, lines, style }) => {
       tone="warning"
       title={title}
       message={shownLines.join('\n') + ellipsis}
-      style={style}
     />
   );
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import StatusPill from '../../../../Components/StatusPill';
+import { useTheme } from '../../../../Themes';
 
 const APPEARANCES = {
   pending: { tone: 'primary', icon: 'eye-outline' },
@@ -9,12 +10,17 @@ const APPEARANCES = {
 };
 
 /** A submission's review state, or "Replaced" once a newer revision exists. */
-const ReviewPill = ({ submission }) => {
+const ReviewPill = ({ submission, isOnTint }) => {
   const { t } = useTranslation('report');
+  const { colors } = useTheme();
   const state = submission.isCurrent ? submission.reviewState : 'replaced';
 
   return (
-    <StatusPill label={t(`reviewStates.${state}`)} {...APPEARANCES[state]} />
+    <StatusPill
+      label={t(`reviewStates.${state}`)}
+      style={isOnTint && { backgroundColor: colors.card }}
+      {...APPEARANCES[state]}
+    />
   );
 };
 

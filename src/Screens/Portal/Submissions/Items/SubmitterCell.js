@@ -4,12 +4,12 @@ import Text from '../../../../Components/Text';
 import { makeStyles } from '../../../../Themes';
 
 /** The author of a submission, with their initials. */
-const SubmitterCell = ({ name }) => {
+const SubmitterCell = ({ name, isOnTint }) => {
   const styles = useStyles();
 
   return (
     <View style={styles.cell}>
-      <Avatar name={name} size={28} />
+      <Avatar name={name} size={28} variant={isOnTint ? 'inverse' : 'tint'} />
       <Text variant="bodySmall" numberOfLines={1} style={styles.name}>
         {name}
       </Text>

@@ -32,12 +32,6 @@ const SelectionBar = ({
 
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon="close"
-        size="small"
-        label={t('selection.clear')}
-        onPress={onClear}
-      />
       <Text variant="label" aria-live="polite" style={styles.count}>
         {t('selection.count', { count: submissions.length })}
       </Text>
@@ -66,20 +60,30 @@ const SelectionBar = ({
           onPress={handleApprove}
         />
       )}
+      <IconButton
+        icon="close"
+        size="small"
+        label={t('selection.clear')}
+        onPress={onClear}
+      />
     </View>
   );
 };
 
-const useStyles = makeStyles(({ colors, spacing, sizes }) => ({
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  // Covers the column titles, so that no row moves when the first is ticked.
   bar: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    right: 0,
+    left: 48,
+    height: 41,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.sm,
-    paddingLeft: spacing.md,
-    borderBottomWidth: sizes.borderWidth,
-    borderColor: colors.border,
+    paddingHorizontal: spacing.sm,
+    backgroundColor: colors.card,
   },
   count: { flexGrow: 1 },
 }));

@@ -4,7 +4,6 @@ import EmptyState from '../../../../Components/EmptyState';
 import DataTable from '../../../../Components/Portal/DataTable';
 import { getDisplayTitle } from '../Items/TitleCell';
 import useSubmissionColumns from '../useSubmissionColumns';
-import SearchStatus from './SearchStatus';
 import SelectionBar from './SelectionBar';
 
 const EmptyList = ({ isFiltered, onClearFilter }) => {
@@ -60,18 +59,16 @@ const SubmissionTable = ({
         <EmptyList isFiltered={isFiltered} onClearFilter={onClearFilter} />
       }
       header={
-        <>
-          {list.search && <SearchStatus search={list.search} onOpen={onOpen} />}
-          {selected.length > 0 && (
-            <SelectionBar
-              submissions={selected}
-              onChanged={list.reload}
-              onDeleted={onDeleted}
-              onExportReports={onExportReports}
-              onClear={() => setSelectedIds(new Set())}
-            />
-          )}
-        </>
+        selected.length > 0 &&
+        !list.error && (
+          <SelectionBar
+            submissions={selected}
+            onChanged={list.reload}
+            onDeleted={onDeleted}
+            onExportReports={onExportReports}
+            onClear={() => setSelectedIds(new Set())}
+          />
+        )
       }
     />
   );
