@@ -136,7 +136,7 @@ const createCorrectionNodes = block => [
 ];
 
 const createTableBlockNodes = (block, report) => [
-  createLabel(block.label),
+  { ...createLabel(block.label), headlineLevel: 2 },
   ...createTableNodes(block),
   ...createBlockNodes(
     block.rows.flatMap(row => row.attachmentBlocks),

@@ -30,9 +30,9 @@ export const createText = (text, properties) => ({
   ...properties,
 });
 
-/** Creates a block's label, which never ends a page. */
+/** Creates the label above a block. */
 export const createLabel = text =>
-  createText(text, { style: 'label', headlineLevel: 2, marginBottom: 3 });
+  createText(text, { style: 'label', marginBottom: 3 });
 
 const MAX_UNBREAKABLE_LENGTH = 300;
 const MAX_UNBREAKABLE_LINE_COUNT = 10;

@@ -13,6 +13,7 @@ import useFormatters from '../../../Hooks/useFormatters';
 import useLoader from '../../../Hooks/useLoader';
 import {
   selectIsAdmin,
+  selectIsTrialEnded,
   selectNotificationCount,
   selectUser,
 } from '../../../Redux/selectors';
@@ -60,6 +61,7 @@ const DashboardScreen = ({ navigation: { navigate } }) => {
   const nowMs = usePlatform().clock.now();
   const user = useSelector(selectUser);
   const isAdmin = useSelector(selectIsAdmin);
+  const isTrialEnded = useSelector(selectIsTrialEnded);
   const [dayCount, setDayCount] = useState(DAY_COUNTS[1]);
   const loadCounts = useCallback(
     () => dispatch(loadDashboard(Math.max(...DAY_COUNTS))),
@@ -75,7 +77,7 @@ const DashboardScreen = ({ navigation: { navigate } }) => {
     <Page
       title={t(`common:greeting.${getTimeOfDay(nowMs)}`, { name: firstName })}
       subtitle={formatPattern(nowMs, t('patterns.today'))}
-      actions={isAdmin && <AdminActions navigate={navigate} />}
+      actions={isAdmin && !isTrialEnded && <AdminActions navigate={navigate} />}
     >
       {isLoading && <SkeletonList rowCount={6} />}
       {error && !data && <ErrorState error={error} onRetry={reload} />}
@@ -96,7 +98,13 @@ const DashboardScreen = ({ navigation: { navigate } }) => {
               onDayCountChange={setDayCount}
               style={styles.main}
             />
-            <FirstSteps counts={data} navigate={navigate} style={styles.side} />
+            {!isTrialEnded && (
+              <FirstSteps
+                counts={data}
+                navigate={navigate}
+                style={styles.side}
+              />
+            )}
           </View>
           <LatestSubmissions
             submissions={data.latestSubmissions}
