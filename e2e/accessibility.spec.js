@@ -1,3 +1,4 @@
+import './accessibility/forms';
 import './accessibility/account';
 import './accessibility/library';
 import './accessibility/team';

@@ -59,6 +59,12 @@ test.each([
     'tooManyDecimals',
     'Use at most 1 decimal place.',
   ],
+  [
+    'calculation',
+    { min: 0, unit: 'h' },
+    'belowMin',
+    'The result must be 0 h or more. Check your entries.',
+  ],
   ['table', {}, 'required', 'Add at least one row.'],
   ['text', {}, 'required', 'This field is required.'],
 ])('a %s with %j explains %s', (type, settings, code, expected) => {

@@ -50,7 +50,8 @@ export const getReportFields = (
 };
 
 /**
- * Finds the calculations whose whole formula is the sum of a column.
+ * Finds the calculations whose whole formula is the sum of a column. One with
+ * a range is excluded, because a table's footer cannot show its error.
  * @param {import('./types').Schema} schema
  * @param {import('./types').Field} table
  * @returns {Record<string, import('./types').Field>} Calculations by column id.
@@ -60,7 +61,8 @@ export const getColumnTotals = (schema, table) => {
   for (const field of schema.fields) {
     const [, tableKey, columnKey] = SUM_PATTERN.exec(field.formula ?? '') ?? [];
     const column = table.columns.find(({ key }) => key === columnKey);
-    if (tableKey === table.key && column) {
+    const hasRange = [field.min, field.max].some(Number.isFinite);
+    if (tableKey === table.key && column && !hasRange) {
       totalsByColumnId[column.id] = field;
     }
   }

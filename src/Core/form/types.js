@@ -19,8 +19,8 @@
  * @property {{ type: 'fixed' | 'today' | 'now', value?: unknown }} [defaultValue]
  * @property {string[]} [options] choice, multipleChoice
  * @property {Lookup[]} [lookups] choice
- * @property {number} [min] number
- * @property {number} [max] number
+ * @property {number} [min] number, calculation
+ * @property {number} [max] number, calculation
  * @property {string} [unit] number, calculation
  * @property {number} [decimalPlaces] number, calculation
  * @property {string} [formula] calculation

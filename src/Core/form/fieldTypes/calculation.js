@@ -6,5 +6,5 @@ export default {
   icon: 'calculator-variant-outline',
   isInput: false,
   defaultTypes: [],
-  validate: () => null,
+  validate: ({ min, max }, answer) => number.validate({ min, max }, answer),
 };

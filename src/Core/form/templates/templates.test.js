@@ -73,6 +73,19 @@ test('the time sheet totals its hours, also across midnight', () => {
   ).toBe(11.75);
 });
 
+test('the time sheet refuses a break that is longer than its shift', () => {
+  const shifts = createRows({
+    shifts_start: '08:00',
+    shifts_end: '08:15',
+    shifts_break_minutes: 30,
+  });
+
+  const [row] = evaluateForm(getSchema('timeSheet'), { shifts }).fields.shifts
+    .rows;
+
+  expect(row.fields.shifts_hours.error).toEqual({ code: 'belowMin' });
+});
+
 test('the service report totals its parts', () => {
   expect(
     getSubmittedValues(getSchema('serviceReport'), { parts: PARTS })

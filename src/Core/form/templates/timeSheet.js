@@ -45,6 +45,7 @@ export default {
         }),
         defineField('calculation', 'hours', ['Hours', 'Stunden'], {
           ...HOURS,
+          min: 0,
           formula: 'duration(start, end) - ifEmpty(break_minutes, 0) / 60',
         }),
       ],

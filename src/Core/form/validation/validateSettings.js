@@ -100,6 +100,7 @@ const validateDefault = field => {
 
 const VALIDATORS_BY_TYPE = {
   number: [validateRange],
+  calculation: [validateRange],
   choice: [validateOptions, validateLookups],
   multipleChoice: [validateOptions],
   table: [validateColumns],

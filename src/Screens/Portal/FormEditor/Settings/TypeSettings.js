@@ -58,7 +58,7 @@ const NoteSettings = ({ field }) => {
 
 const COMPONENTS_BY_TYPE = {
   number: [RangeSettings, NumberFormatSettings],
-  calculation: [FormulaSettings, NumberFormatSettings],
+  calculation: [FormulaSettings, NumberFormatSettings, RangeSettings],
   choice: [OptionSettings],
   multipleChoice: [OptionSettings],
   contact: [ContactSettings],
