@@ -4,6 +4,20 @@ import { findFreePort, startServerProcess } from '../testing/servers';
 const REPLICA_ENVIRONMENT = { TOKEN_LIFETIME: '4s' };
 const POOL_SIZE = '8';
 
+// Stalls every fourth insert of contacts. Without the tenant's clock, a later
+// transaction would then commit first, and sync would skip the stalled one.
+const STALL_TRANSACTIONS_SQL = `
+  CREATE SEQUENCE insert_numbers;
+  CREATE FUNCTION stall_transaction() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    IF nextval('insert_numbers') % 4 = 0 THEN
+      PERFORM pg_sleep(0.7);
+    END IF;
+    RETURN NULL;
+  END $$;
+  CREATE TRIGGER stall_transaction AFTER INSERT ON contacts
+    FOR EACH STATEMENT EXECUTE FUNCTION stall_transaction()`;
+
 /**
  * Replaces the process of `server` with two replicas that issue short-lived
  * tokens. The first one listens on the server's address.
@@ -24,6 +38,7 @@ export const startCluster = async server => {
     });
 
   await server.stopProcess();
+  await queryDatabase(server.databaseUrl, STALL_TRANSACTIONS_SQL);
   const replicas = await Promise.all(addresses.map(startReplica));
 
   return {
