@@ -1,3 +1,4 @@
+import writeExcelFile from 'write-excel-file/node';
 import { createSharedContacts } from '../dev/testing/libraryFixture';
 import { updateContact } from '../src/Controllers/contacts/contacts';
 import { selectContacts } from '../src/Redux/selectors';
@@ -244,6 +245,30 @@ test('a German Excel list is mapped and previewed before it is stored', async ({
   await expect(
     portal.getByRole('row').filter({ hasText: 'Sören Müller' }),
   ).toContainText('0049 30 1234');
+});
+
+test('a large workbook is read without a worker, which the content security policy would block', async ({
+  tenant,
+  openPortal,
+}) => {
+  await createSharedContacts(tenant, { name: 'Customers' });
+  const portal = await openContacts(openPortal(tenant.admin));
+  const workerUrls = [];
+  portal.on('worker', worker => workerUrls.push(worker.url()));
+  const rows = Array.from({ length: 8000 }, (_, index) => [
+    `Person ${index}`,
+    `030 ${index}`,
+  ]);
+  await importFile(
+    portal,
+    'List.xlsx',
+    await writeExcelFile([['Name', 'Phone'], ...rows]).toBuffer(),
+  );
+  await portal.getByRole('button', { name: 'Next', exact: true }).click();
+  await expect(
+    portal.getByRole('button', { name: 'Import 8,000 contacts' }),
+  ).toBeEnabled();
+  expect(workerUrls).toEqual([]);
 });
 
 test('a vCard import continues after a lost response without duplicates', async ({

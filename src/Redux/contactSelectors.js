@@ -1,5 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { createContactIndex } from '../Core/contacts/search';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  createContactEntry,
+  createContactIndex,
+} from '../Core/contacts/search';
 import { compareText } from '../Core/format';
 import {
   selectContactGroups,
@@ -7,9 +10,11 @@ import {
   selectHasPermission,
 } from './selectors';
 
-export const selectContactIndex = createSelector(
-  [selectContacts],
-  createContactIndex,
+// A change to one contact must not normalise the text of all others again.
+const getContactEntry = weakMapMemoize(createContactEntry);
+
+export const selectContactIndex = createSelector([selectContacts], contacts =>
+  createContactIndex(contacts, getContactEntry),
 );
 
 export const selectSortedContactGroups = createSelector(

@@ -10,6 +10,10 @@ const getBlobFileName = blobId => `${encodeURIComponent(blobId)}.blob`;
 export const getDocumentPath = (userDirectory, blobId) =>
   `${getDocumentDirectory(userDirectory)}/${getBlobFileName(blobId)}`;
 
+/** Deletes the incomplete download of a blob. */
+export const deletePartialDocument = (files, userDirectory, blobId) =>
+  files.remove(`${getDocumentPath(userDirectory, blobId)}.part`);
+
 /** Returns the cache directory that holds a file's plaintext for the system viewer. */
 export const getViewerDirectory = fileId =>
   `cache/documents/file-${encodeURIComponent(fileId)}`;

@@ -15,7 +15,7 @@ import { removeCopies } from './copies';
 import { abortDownloads, downloadFile } from './downloads';
 
 // After one of these, every other download would fail too.
-const QUEUE_STOPPING_CODES = ['no_connection', 'storage_full', 'server_error'];
+const QUEUE_STOPPING_CODES = ['no_connection', 'storage_full'];
 
 const selectIsDownloadAllowed = state =>
   selectIsOnline(state) &&
@@ -65,8 +65,7 @@ export const runAutomaticDownloads =
     );
     await dispatch(removeCopies(evictedFileIds));
 
-    documents.downloadRun = documents.downloadRun.then(() =>
-      dispatch(drainQueue()),
-    );
+    const drain = () => dispatch(drainQueue());
+    documents.downloadRun = documents.downloadRun.then(drain, drain);
     await documents.downloadRun;
   };

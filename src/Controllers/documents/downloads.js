@@ -5,13 +5,16 @@ import {
   downloadFailed,
   downloadProgressed,
 } from '../../Redux/downloadsSlice';
-import { getDocumentPath } from '../../Storage/documentStorage';
+import {
+  deletePartialDocument,
+  getDocumentPath,
+} from '../../Storage/documentStorage';
 import { downloadBlobToFile } from '../blobs';
 import { storeCopy } from './copies';
 
 const runDownload =
   job =>
-  async (dispatch, getState, { services }) => {
+  async (dispatch, getState, { platform, services }) => {
     const { documents, sessionSignal, userDirectory } = services;
     const { id: fileId, blobId, sizeBytes } = job.file;
     const { signal } = job.abortController;
@@ -34,15 +37,16 @@ const runDownload =
       dispatch(downloadEnded(fileId));
       return true;
     } catch (error) {
+      const errorCode = toAppError(error).code;
       dispatch(
         isCancelled(error) || sessionSignal.aborted
           ? downloadEnded(fileId)
-          : downloadFailed({
-              fileId,
-              blobId,
-              errorCode: toAppError(error).code,
-            }),
+          : downloadFailed({ fileId, blobId, errorCode }),
       );
+      if (errorCode === 'storage_full') {
+        // A partial download must not take the space that drafts need.
+        await deletePartialDocument(platform.files, userDirectory, blobId);
+      }
       return false;
     } finally {
       documents.downloadJobs.delete(fileId);

@@ -8,7 +8,8 @@ import { getAffiliation, getDisplayName } from './contact';
  * @property {string} searchText
  */
 
-const createEntry = contact => {
+/** @returns {ContactEntry} */
+export const createContactEntry = contact => {
   const { payload } = contact;
   if (!payload) {
     return { contact, sortKey: '', searchText: '' };
@@ -29,8 +30,8 @@ const compareEntries = (left, right) =>
   Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey);
 
 /** @returns {ContactEntry[]} Entries ordered by last name; unreadable records first. */
-export const createContactIndex = contacts =>
-  contacts.map(createEntry).sort(compareEntries);
+export const createContactIndex = (contacts, getEntry = createContactEntry) =>
+  contacts.map(contact => getEntry(contact)).sort(compareEntries);
 
 /** Returns the contacts whose name or company contains every word of `query`. */
 export const searchContacts = (contactIndex, query) => {

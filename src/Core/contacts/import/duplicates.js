@@ -13,7 +13,7 @@ export const getDuplicateKeys = payload => {
     `${getPersonName(payload)}|${payload.company}`,
   );
   const details = [
-    payload.email.toLowerCase(),
+    payload.email?.toLowerCase(),
     normalizePhone(payload.phone),
     normalizePhone(payload.mobile),
   ].filter(Boolean);

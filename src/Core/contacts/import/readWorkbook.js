@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { AppError } from '../../errors';
 import { MAX_CONTACT_IMPORT_BYTES } from '../../limits';
@@ -26,11 +26,9 @@ const countGridCells = sheetXml => {
   return rowCount * columnCount;
 };
 
-// read-excel-file inflates the whole archive and allocates each sheet as a dense
-// grid, so a small file with one value in a distant cell would exhaust the memory.
-const requireBoundedSize = bytes => {
+const inflateXmlParts = bytes => {
   let uncompressedBytes = 0;
-  const sheets = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
       uncompressedBytes += originalSize;
       if (uncompressedBytes > MAX_UNCOMPRESSED_BYTES) {
@@ -38,13 +36,17 @@ const requireBoundedSize = bytes => {
           `the uncompressed workbook exceeds ${MAX_UNCOMPRESSED_BYTES} bytes`,
         );
       }
-      return name.includes('worksheets/');
+      return /\.(xml|rels)$/.test(name);
     },
   });
-  const cellCount = Object.values(sheets).reduce(
-    (total, sheet) => total + countGridCells(strFromU8(sheet)),
-    0,
-  );
+};
+
+// read-excel-file allocates each sheet as a dense grid, so a small file with one
+// value in a distant cell would exhaust the memory.
+const requireBoundedGrid = parts => {
+  const cellCount = Object.keys(parts)
+    .filter(name => name.includes('worksheets/'))
+    .reduce((total, name) => total + countGridCells(strFromU8(parts[name])), 0);
   if (cellCount > MAX_GRID_CELL_COUNT) {
     throw createSizeError(
       `the sheets span ${cellCount} cells; the limit is ${MAX_GRID_CELL_COUNT}`,
@@ -68,8 +70,11 @@ const readCell = cell => {
  */
 export const readWorkbook = async bytes => {
   try {
-    requireBoundedSize(bytes);
-    const sheets = await readExcelFile(new Uint8Array(bytes).buffer);
+    const parts = inflateXmlParts(bytes);
+    requireBoundedGrid(parts);
+    // Given compressed parts, the library inflates the large ones in a blob:
+    // worker, which the portal's content security policy blocks.
+    const sheets = await readExcelFile(zipSync(parts, { level: 0 }).buffer);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map(row => row.map(readCell)),

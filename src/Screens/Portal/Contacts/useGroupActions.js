@@ -53,14 +53,12 @@ const useGroupActions = ({ contactsByGroupId, onCreated }) => {
     async group => {
       const name = getName(group);
       const count = contactsByGroupId.get(group.id)?.length ?? 0;
-      const isConfirmed =
-        count === 0 ||
-        (await confirm({
-          title: t('delete.namedTitle', { name }),
-          message: t('group.deleteMessage', { count }),
-          confirmTitle: t('common:delete'),
-          isDanger: true,
-        }));
+      const isConfirmed = await confirm({
+        title: t('delete.namedTitle', { name }),
+        message: t('group.deleteMessage', { count }),
+        confirmTitle: t('common:delete'),
+        isDanger: true,
+      });
       if (isConfirmed) {
         await dispatch(deleteContactGroup(group.id));
         showToast(t('group.deleted', { name }));

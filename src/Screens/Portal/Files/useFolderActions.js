@@ -76,6 +76,7 @@ const useFolderActions = ({ openedNode, openFolder }) => {
       message: t(
         folderCount > 0 ? 'delete.subtreeMessage' : 'delete.folderMessage',
         {
+          count: fileCount,
           files: t('fileCount', { count: fileCount }),
           folders: t('subfolderCount', { count: folderCount }),
         },
@@ -86,8 +87,7 @@ const useFolderActions = ({ openedNode, openFolder }) => {
 
   const deletion = useAction(
     async node => {
-      const isEmpty = node.fileCount + node.folderCount === 0;
-      if (isEmpty || (await confirmDeletion(node))) {
+      if (await confirmDeletion(node)) {
         await dispatch(deleteFolder(node.id));
         showToast(t('delete.done', { name: getName(node.folder) }));
         if (node.id === openedNode.id) {

@@ -2,9 +2,11 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import Button from '../../../../Components/Button';
 import EmptyState from '../../../../Components/EmptyState';
 import IconButton from '../../../../Components/IconButton';
 import DataTable from '../../../../Components/Portal/DataTable';
+import { useIsNarrowWindow } from '../../../../Components/Portal/SidePanel';
 import SearchField from '../../../../Components/SearchField';
 import Text from '../../../../Components/Text';
 import { searchContacts } from '../../../../Core/contacts/search';
@@ -24,6 +26,7 @@ const ContactPanel = ({ group, groupOptions, groupActions, onOpenContact }) => {
   const getName = useRecordName();
   const getContactName = useContactName();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const contactIndex = useSelector(selectContactIndex);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState(new Set());
@@ -66,7 +69,7 @@ const ContactPanel = ({ group, groupOptions, groupActions, onOpenContact }) => {
       />
     ) : (
       <View style={styles.header}>
-        <View style={styles.heading}>
+        <View style={[styles.heading, isNarrow && styles.fullWidth]}>
           <Text
             variant="header"
             headingLevel={2}
@@ -92,19 +95,21 @@ const ContactPanel = ({ group, groupOptions, groupActions, onOpenContact }) => {
             </>
           )}
         </View>
-        <SearchField
-          placeholder={t('search.placeholder')}
-          value={query}
-          onChangeText={setQuery}
-          style={styles.search}
-        />
-        <IconButton
-          icon="tray-arrow-down"
-          variant="outline"
-          label={t('export.action')}
-          isDisabled={contacts.length === 0}
-          onPress={() => actions.exportCsv(contacts)}
-        />
+        <View style={styles.tools}>
+          <SearchField
+            placeholder={t('search.placeholder')}
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+          <Button
+            icon="tray-arrow-down"
+            variant="neutral"
+            title={t('export.action')}
+            isDisabled={contacts.length === 0}
+            onPress={() => actions.exportCsv(contacts)}
+          />
+        </View>
       </View>
     );
 
@@ -147,19 +152,22 @@ const ContactPanel = ({ group, groupOptions, groupActions, onOpenContact }) => {
 const useStyles = makeStyles(({ spacing }) => ({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 68,
     paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
   },
   heading: {
-    flexGrow: 1,
+    flexGrow: 100,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  fullWidth: { width: '100%', minHeight: 32 },
   title: { flexShrink: 1, marginRight: 6 },
-  search: { flexShrink: 1, width: 256, minWidth: 200 },
+  tools: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  search: { flexGrow: 1, width: 256 },
 }));
 
 export default ContactPanel;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../../Components/Button';
 import IconButton from '../../../../Components/IconButton';
+import { useIsNarrowWindow } from '../../../../Components/Portal/SidePanel';
 import Text from '../../../../Components/Text';
 import { makeStyles } from '../../../../Themes';
 
@@ -16,6 +17,7 @@ const SelectionBar = ({
 }) => {
   const { t } = useTranslation('contacts');
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
 
   const renderAction = (title, action, variant = 'neutral') => (
     <Button
@@ -27,8 +29,8 @@ const SelectionBar = ({
   );
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.summary}>
+    <View style={[styles.bar, isNarrow && styles.twoLineBar]}>
+      <View style={[styles.summary, isNarrow && styles.fullWidth]}>
         <IconButton
           icon="close"
           size="small"
@@ -67,6 +69,9 @@ const useStyles = makeStyles(({ spacing }) => ({
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,
   },
+  // As high as the header that it replaces, so that the rows do not move.
+  twoLineBar: { minHeight: 108, justifyContent: 'flex-end' },
+  fullWidth: { width: '100%' },
   summary: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,13 +1,18 @@
 import { View } from 'react-native';
 import FileIcon from '../../../../Components/FileIcon';
 import Text from '../../../../Components/Text';
+import Touchable from '../../../../Components/Touchable';
 import { makeStyles } from '../../../../Themes';
 
-const FileNameCell = ({ name, detail }) => {
+const FileNameCell = ({ name, detail, onPress }) => {
   const styles = useStyles();
+  const Container = onPress ? Touchable : View;
 
   return (
-    <View style={styles.cell}>
+    <Container
+      {...(onPress && { role: 'link', onPress, hoverStyle: styles.hovered })}
+      style={styles.cell}
+    >
       <FileIcon name={name} size={36} />
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={2}>
@@ -19,7 +24,7 @@ const FileNameCell = ({ name, detail }) => {
           </Text>
         )}
       </View>
-    </View>
+    </Container>
   );
 };
 
@@ -30,6 +35,7 @@ const useStyles = makeStyles(({ spacing }) => ({
     gap: spacing.md,
     paddingVertical: 5,
   },
+  hovered: { opacity: 0.75 },
   texts: { flex: 1 },
 }));
 

@@ -41,13 +41,20 @@ const FileTable = ({ files, uploads, query }) => {
     return [folder && getName(folder), ...parts].filter(Boolean).join(' · ');
   };
 
+  const isDownloadable = row =>
+    !isUpload(row) && !row.isUnreadable && !fileActions.downloads[row.id];
+
   const columns = [
     {
       key: 'name',
       title: t('common:name'),
       minWidth: 180,
       render: row => (
-        <FileNameCell name={getName(row)} detail={getDetail(row)} />
+        <FileNameCell
+          name={getName(row)}
+          detail={getDetail(row)}
+          onPress={isDownloadable(row) && (() => fileActions.download(row))}
+        />
       ),
     },
     !isNarrow && {
