@@ -12,7 +12,11 @@ import {
   createTestTenant,
   startSignedInApp,
 } from '../../../../dev/testing/testAccounts';
-import { createDraft, updateDraft } from '../../../Controllers/drafts';
+import {
+  createDraft,
+  saveDraft,
+  updateDraft,
+} from '../../../Controllers/drafts';
 import { MAX_PHOTO_BYTES } from '../../../Core/limits';
 import { browserComponents } from '../../../Platform/Browser/browserComponents';
 import { selectOutboxItems } from '../../../Redux/selectors';
@@ -157,6 +161,7 @@ test('answers that no longer have a field are listed', async () => {
     },
   ];
   app.dispatch(updateDraft(draftId, { orphanedValues }));
+  await app.dispatch(saveDraft(draftId));
 
   await renderDraft(draftId);
 
