@@ -1,4 +1,7 @@
-import { FORMAT_VERSION } from '../schema';
+import { locateField } from '../editing/fieldTree';
+import { renameKey, suggestKey } from '../editing/keys';
+import { FORMAT_VERSION, listAllFields } from '../schema';
+import { getUsedKeys } from '../validation/validateKey';
 import deliveryNote from './deliveryNote';
 import handoverRecord from './handoverRecord';
 import incidentReport from './incidentReport';
@@ -25,6 +28,13 @@ const resolveTranslations = (template, language) =>
     ),
   );
 
+/** Keys are the headers of an export, so they are translated too. */
+const deriveKeysFromLabels = schema =>
+  listAllFields(schema).reduce((result, { id, label }) => {
+    const usedKeys = getUsedKeys(result, id, locateField(result, id).table);
+    return renameKey(result, id, suggestKey(label, usedKeys));
+  }, schema);
+
 /**
  * @param {string} key The `key` of an entry of TEMPLATES.
  * @param {'en' | 'de'} language
@@ -35,9 +45,10 @@ export const createTemplateForm = (key, language) => {
     TEMPLATES.find(template => template.key === key),
     language,
   );
+  const schema = { formatVersion: FORMAT_VERSION, titleFieldId, fields };
   return {
     name,
     description,
-    schema: { formatVersion: FORMAT_VERSION, titleFieldId, fields },
+    schema: language === 'en' ? schema : deriveKeysFromLabels(schema),
   };
 };

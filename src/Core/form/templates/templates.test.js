@@ -63,6 +63,15 @@ test('every text of every template exists in both languages', () => {
   expect(incompleteTranslations).toEqual([]);
 });
 
+test('a German template has German keys, also in its formulas', () => {
+  expect(
+    getSchema('timeSheet', 'de').fields.find(({ id }) => id === 'total_hours'),
+  ).toMatchObject({
+    key: 'stunden_gesamt',
+    formula: 'sum(arbeitszeiten.stunden)',
+  });
+});
+
 test('the time sheet totals its hours, also across midnight', () => {
   const shifts = createRows(
     { shifts_start: '22:00', shifts_end: '06:00', shifts_break_minutes: 30 },

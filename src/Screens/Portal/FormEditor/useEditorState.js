@@ -39,6 +39,14 @@ const useEditorState = (initialContent, publishedSchema) => {
       ),
     [deferredSchema, areAllProblemsShown],
   );
+  if (
+    areAllProblemsShown &&
+    problems.length === 0 &&
+    deferredSchema === content.schema
+  ) {
+    setAreAllProblemsShown(false);
+  }
+
   const publishedIds = useMemo(
     () =>
       new Set(

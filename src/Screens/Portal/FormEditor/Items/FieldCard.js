@@ -1,5 +1,5 @@
 import { useDraggable } from '@dnd-kit/core';
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import FieldError from '../../../../Components/FieldError';
@@ -7,17 +7,18 @@ import Text from '../../../../Components/Text';
 import Touchable from '../../../../Components/Touchable';
 import { makeStyles } from '../../../../Themes';
 import DragHandle from '../DragAndDrop/DragHandle';
+import useScrollToSelection from '../useScrollToSelection';
 import FieldActions from './FieldActions';
 import FieldBadges from './FieldBadges';
 import FieldLabel from './FieldLabel';
 import FieldSummary from './FieldSummary';
 
-/** One field of the form: a card, or a band if it is section `sectionNumber`. */
+/** One field of the form: a card, or a band for a section. `selectionRequest` is null unless it is selected. */
 const FieldCard = ({
   field,
   index,
   sectionNumber,
-  isSelected,
+  selectionRequest,
   isTitle,
   error,
   onSelect,
@@ -30,14 +31,9 @@ const FieldCard = ({
     data: { type, label, field, index },
     attributes: { roleDescription: t('drag.role') },
   });
-  const { node } = draggable;
+  const cardRef = useScrollToSelection(selectionRequest);
+  const isSelected = selectionRequest !== null;
   const isSection = type === 'section';
-
-  useEffect(() => {
-    if (isSelected) {
-      node.current.scrollIntoView({ block: 'nearest' });
-    }
-  }, [isSelected, node]);
 
   // The settings come after all cards in tab order, so a key press moves the focus there.
   const handlePress = event =>
@@ -45,7 +41,7 @@ const FieldCard = ({
 
   return (
     <View
-      ref={draggable.setNodeRef}
+      ref={cardRef}
       style={[
         styles.card,
         isSection && styles.section,
@@ -55,7 +51,7 @@ const FieldCard = ({
       ]}
     >
       {isSection && <View style={styles.sectionEdge} />}
-      <View style={styles.row}>
+      <View ref={draggable.setNodeRef} style={styles.row}>
         <DragHandle label={label} draggable={draggable} />
         <Touchable
           aria-label={t('editNamed', { label })}

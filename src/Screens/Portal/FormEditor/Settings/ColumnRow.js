@@ -1,5 +1,5 @@
 import { useDraggable } from '@dnd-kit/core';
-import { useEffect } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Icon from '../../../../Components/Icon';
@@ -11,30 +11,28 @@ import DragHandle from '../DragAndDrop/DragHandle';
 import { useEditor } from '../EditorContext';
 import FieldActions from '../Items/FieldActions';
 import FieldLabel from '../Items/FieldLabel';
+import useScrollToSelection from '../useScrollToSelection';
 import FieldSettings from './FieldSettings';
 
 const ColumnRow = ({ column, table, index }) => {
   const { t } = useTranslation('editor');
   const styles = useStyles();
-  const { selection, problems, selectField } = useEditor();
+  const { selection, selectionRequest, problems, selectField } = useEditor();
   const { id, type, label } = column;
   const draggable = useDraggable({
     id,
     data: { type, label, field: column, index },
     attributes: { roleDescription: t('drag.role') },
   });
-  const { node } = draggable;
+
   const isExpanded = selection?.field === column;
   const hasProblem = problems.some(({ columnId }) => columnId === id);
 
-  useEffect(() => {
-    if (isExpanded) {
-      node.current.parentElement.scrollIntoView({ block: 'nearest' });
-    }
-  }, [isExpanded, node]);
+  const columnRef = useScrollToSelection(isExpanded ? selectionRequest : null);
 
   return (
     <View
+      ref={columnRef}
       style={[
         styles.column,
         isExpanded && styles.expanded,

@@ -13,7 +13,8 @@ const SLOT_HEIGHT = 8;
 const FieldList = () => {
   const { t } = useTranslation('editor');
   const styles = useStyles();
-  const { schema, selection, problems, selectField } = useEditor();
+  const { schema, selection, selectionRequest, problems, selectField } =
+    useEditor();
   const { fields, titleFieldId } = schema;
   const selectedField = selection?.table ?? selection?.field;
   const sections = fields.filter(({ type }) => type === 'section');
@@ -39,7 +40,7 @@ const FieldList = () => {
             field={field}
             index={index}
             sectionNumber={sections.indexOf(field) + 1}
-            isSelected={field === selectedField}
+            selectionRequest={field === selectedField ? selectionRequest : null}
             isTitle={field.id === titleFieldId}
             error={getError(field)}
             onSelect={selectField}

@@ -64,7 +64,7 @@ const useStyles = makeStyles(({ colors, spacing, sizes }) => ({
   palette: {
     flexGrow: 0,
     flexShrink: 0,
-    width: 220,
+    width: 232,
     borderRightWidth: sizes.borderWidth,
     borderColor: colors.border,
     backgroundColor: colors.card,
