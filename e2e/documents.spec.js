@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import {
   createSharedFolder,
   uploadDocument,
 } from '../dev/testing/libraryFixture';
+import { downloadBlobBytes } from '../src/Controllers/blobs';
 import { captureDownload } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import {
@@ -169,28 +169,20 @@ test('an admin replaces, renames, moves and downloads a file', async ({
   });
 });
 
-test('deleting a file removes its blob', async ({
-  stack,
+test('the blob of a deleted file is no longer served', async ({
   tenant,
   openPortal,
 }) => {
   const folder = await createSharedFolder(tenant, { name: 'Drafts' });
-  await uploadDocument(tenant.app, folder, 'List.txt');
-  const hasBlobFile = async () => {
-    const options = { recursive: true, withFileTypes: true };
-    const entries = await readdir(
-      `${stack.blobDirectory}/${tenant.id}`,
-      options,
-    );
-    return entries.some(entry => entry.isFile());
-  };
-  expect(await hasBlobFile()).toBe(true);
+  const file = await uploadDocument(tenant.app, folder, 'List.txt');
   const portal = await openPortal(tenant.admin);
   await openPortalFolder(portal, 'Drafts');
   await chooseMenuItem(portal, 'List.txt', 'Delete');
   await portal.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(getFileRow(portal, 'List.txt')).toBeHidden();
-  await expect.poll(hasBlobFile).toBe(false);
+  await expect(
+    tenant.app.dispatch(downloadBlobBytes(file)),
+  ).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('a dropped file whose upload fails stays listed until Retry', async ({

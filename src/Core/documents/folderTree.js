@@ -110,3 +110,19 @@ export const listFolderContents = (node, query) =>
         ),
       }
     : { folderNodes: node.children, files: node.files };
+
+/** Returns the uploads into `node` that match `query`. The root lists those of every folder. */
+export const listFolderUploads = (node, query, uploads) =>
+  filterBySearch(
+    uploads.filter(upload => !node.folder || upload.folderId === node.id),
+    query,
+    upload => upload.name,
+  );
+
+/** Returns the `maxCount` most recently changed files below `node`, newest first. */
+export const listRecentFiles = (node, maxCount) =>
+  listSubtreeFiles(node)
+    .sort(
+      (left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt),
+    )
+    .slice(0, maxCount);

@@ -1,18 +1,21 @@
 import { getRowPosition } from '../../../Components/Phone/ListRow';
 
 const MAX_COLUMN_COUNT = 4;
-const COLUMN_WIDTH = 120;
-const WIDE_COLUMN_WIDTH = 170;
-const LONG_WORD_PATTERN = /[^\s-]{10}/;
+const MAX_GRID_WIDTH = 720;
+const MIN_COLUMN_WIDTH = 120;
+const TILE_PADDING_WIDTH = 48;
+const CHARACTER_WIDTH = 8;
 
-/** Returns the column count of the folder grid. Long words get wider tiles, so that they do not break. */
-export const getColumnCount = (folderNodes, width) => {
-  const hasLongWord = folderNodes.some(({ folder }) =>
-    LONG_WORD_PATTERN.test(folder.name ?? ''),
+/** Returns the column count of the folder grid, such that the longest word does not break. */
+export const getColumnCount = (folderNodes, windowWidth) => {
+  const wordLength = folderNodes
+    .flatMap(({ folder }) => (folder.name ?? '').split(/[\s-]/))
+    .reduce((longest, word) => Math.max(longest, word.length), 0);
+  const columnWidth = Math.max(
+    MIN_COLUMN_WIDTH,
+    wordLength * CHARACTER_WIDTH + TILE_PADDING_WIDTH,
   );
-  const count = Math.floor(
-    width / (hasLongWord ? WIDE_COLUMN_WIDTH : COLUMN_WIDTH),
-  );
+  const count = Math.floor(Math.min(windowWidth, MAX_GRID_WIDTH) / columnWidth);
   return Math.max(1, Math.min(MAX_COLUMN_COUNT, count));
 };
 

@@ -20,6 +20,7 @@ import useContactLinks from '../useContactLinks';
 
 // The hero does not scroll, so on a short screen it leaves out the avatar.
 const MIN_HEIGHT_FOR_AVATAR = 620;
+const MAX_HEADLINE_LENGTH = 24;
 
 const ContactHero = ({ payload }) => {
   const { t } = useTranslation('contacts');
@@ -28,6 +29,7 @@ const ContactHero = ({ payload }) => {
   const { height, fontScale } = useWindowDimensions();
   const styles = useStyles();
   const { email, address } = payload;
+  const name = getDisplayName(payload);
 
   const createLinkAction = (key, icon, url) =>
     url && { key, icon, onPress: () => openUrl(url) };
@@ -51,15 +53,15 @@ const ContactHero = ({ payload }) => {
       {height / fontScale >= MIN_HEIGHT_FOR_AVATAR && (
         <ContactAvatar payload={payload} size={80} variant="inverse" />
       )}
-      <View>
+      <View style={styles.names}>
         <Text
-          variant="headline"
+          variant={name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
           color="onHeader"
           align="center"
           headingLevel={2}
           numberOfLines={2}
         >
-          {getDisplayName(payload)}
+          {name}
         </Text>
         <Text color="onHeaderSecondary" align="center" numberOfLines={2}>
           {[getAffiliation(payload), t(`kinds.${payload.kind}`)]
@@ -83,6 +85,7 @@ const ContactHero = ({ payload }) => {
 
 const useStyles = makeStyles(({ colors, spacing, radii }) => ({
   hero: { alignItems: 'center', gap: spacing.md },
+  names: { alignSelf: 'stretch' },
   actions: {
     alignSelf: 'stretch',
     flexDirection: 'row',

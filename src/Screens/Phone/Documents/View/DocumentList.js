@@ -5,7 +5,10 @@ import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../../../Components/EmptyState';
 import ListHeading from '../../../../Components/Phone/ListHeading';
-import { listFolderContents } from '../../../../Core/documents/folderTree';
+import {
+  listFolderContents,
+  listFolderUploads,
+} from '../../../../Core/documents/folderTree';
 import { selectCopy, selectUploads } from '../../../../Redux/documentSelectors';
 import { makeStyles } from '../../../../Themes';
 import useManualSync from '../../useManualSync';
@@ -54,7 +57,7 @@ const EmptyList = ({ node, query }) => {
   );
 };
 
-/** The contents of `node`, or the matches of `query` below it. The root lists every upload. */
+/** The contents of `node`, or the matches of `query` below it. */
 const DocumentList = ({ node, query, onOpenFolder }) => {
   const { t } = useTranslation('documents');
   const styles = useStyles();
@@ -70,11 +73,9 @@ const DocumentList = ({ node, query, onOpenFolder }) => {
   );
   const columnCount = getColumnCount(contents.folderNodes, width / fontScale);
   const items = useMemo(() => {
-    const uploads = allUploads.filter(
-      upload => !node.folder || upload.folderId === node.id,
-    );
+    const uploads = listFolderUploads(node, deferredQuery, allUploads);
     return listDocumentItems({ ...contents, uploads, columnCount });
-  }, [contents, allUploads, node, columnCount]);
+  }, [contents, allUploads, node, deferredQuery, columnCount]);
 
   const renderItem = ({ item }) => {
     switch (item.type) {

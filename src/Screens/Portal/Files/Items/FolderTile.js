@@ -46,7 +46,7 @@ const FolderTile = ({ node, folderActions, onOpen }) => {
       >
         <Icon name="folder" size={36} color="primary" />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -71,12 +71,13 @@ const useStyles = makeStyles(({ colors, spacing, radii }) => ({
     gap: spacing.md,
     minHeight: 66,
     paddingLeft: spacing.md,
-    paddingRight: 48,
+    paddingRight: 40,
+    paddingVertical: spacing.xs,
     borderRadius: radii.card,
     outlineOffset: -2,
   },
   hovered: { backgroundColor: colors.inputFill },
-  texts: { flex: 1 },
+  texts: { flex: 1, hyphens: 'auto' },
   menu: { position: 'absolute', right: spacing.sm },
 }));
 

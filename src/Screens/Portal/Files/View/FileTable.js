@@ -16,8 +16,8 @@ const PAGE_SIZE = 50;
 
 const isUpload = row => 'status' in row;
 
-/** Lists `uploads` above `files`. Results of a `query` also name their folder. */
-const FileTable = ({ files, uploads, query }) => {
+/** Lists `uploads` above `files`. A row from another folder than `folderId` names its folder. */
+const FileTable = ({ folderId, files, uploads, query }) => {
   const { t } = useTranslation('documents');
   const format = useFormatters();
   const getName = useRecordName();
@@ -36,7 +36,7 @@ const FileTable = ({ files, uploads, query }) => {
     if (row.errorCode) {
       return getErrorText(new AppError(row.errorCode));
     }
-    const folder = query.trim() && foldersById[row.folderId];
+    const folder = row.folderId !== folderId && foldersById[row.folderId];
     const parts = isNarrow ? [formatSize(row), formatUpdated(row)] : [];
     return [folder && getName(folder), ...parts].filter(Boolean).join(' · ');
   };

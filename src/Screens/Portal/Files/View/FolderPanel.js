@@ -6,12 +6,19 @@ import Card from '../../../../Components/Card';
 import EmptyState from '../../../../Components/EmptyState';
 import DropZone from '../../../../Components/Portal/DropZone';
 import useFileDrop from '../../../../Components/Portal/useFileDrop';
-import { listFolderContents } from '../../../../Core/documents/folderTree';
+import Text from '../../../../Components/Text';
+import {
+  listFolderContents,
+  listFolderUploads,
+  listRecentFiles,
+} from '../../../../Core/documents/folderTree';
 import { selectUploads } from '../../../../Redux/documentSelectors';
 import { makeStyles } from '../../../../Themes';
 import FolderTile from '../Items/FolderTile';
 import FileTable from './FileTable';
 import FolderHeader from './FolderHeader';
+
+const RECENT_FILE_COUNT = 10;
 
 /** The opened folder: its path, subfolders, uploads and files. */
 const FolderPanel = ({
@@ -26,15 +33,19 @@ const FolderPanel = ({
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const { dropRef, isDragging } = useFileDrop(onDropFiles, canManage);
-  const { folderNodes, files } = useMemo(
-    () => listFolderContents(node, query),
-    [node, query],
-  );
-  const allUploads = useSelector(selectUploads);
-  const uploads = allUploads.filter(
-    upload => node.folder === null || upload.folderId === node.id,
-  );
   const isSearching = query.trim() !== '';
+  const isOverview = !node.folder && !isSearching;
+  const { folderNodes, files } = useMemo(
+    () =>
+      isOverview
+        ? {
+            folderNodes: node.children,
+            files: listRecentFiles(node, RECENT_FILE_COUNT),
+          }
+        : listFolderContents(node, query),
+    [node, query, isOverview],
+  );
+  const uploads = listFolderUploads(node, query, useSelector(selectUploads));
   const hasRows = files.length + uploads.length > 0;
   const isEmpty = !hasRows && folderNodes.length === 0;
 
@@ -65,8 +76,26 @@ const FolderPanel = ({
               ))}
             </View>
           )}
+          {isOverview && hasRows && (
+            <Text variant="bodyStrong" headingLevel={3} style={styles.heading}>
+              {t('portal.recent')}
+            </Text>
+          )}
+          {isOverview && !hasRows && (
+            <EmptyState
+              isCompact
+              icon="file-outline"
+              title={t('portal.noFiles')}
+              message={t('portal.noFilesMessage')}
+            />
+          )}
           {hasRows && (
-            <FileTable files={files} uploads={uploads} query={query} />
+            <FileTable
+              folderId={node.id}
+              files={files}
+              uploads={uploads}
+              query={query}
+            />
           )}
           {isEmpty && isSearching && (
             <EmptyState
@@ -108,6 +137,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 2,
   },
+  heading: { marginHorizontal: spacing.lg, marginTop: spacing.md },
   dropZone: { flexGrow: 1, margin: spacing.lg, marginTop: spacing.sm },
 }));
 
