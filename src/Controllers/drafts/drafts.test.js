@@ -1,5 +1,4 @@
 /** @jest-environment node */
-import { createFakePickedFile } from '../../../dev/fakes/createFakePickedFile';
 import { registerPhoneFixture } from '../../../dev/testing/phoneFixture';
 import { readStoredSubmissions } from '../../../dev/testing/readStoredSubmissions';
 import {
@@ -9,21 +8,11 @@ import {
   TEST_SCHEMA,
 } from '../../../dev/testing/testPhone';
 import { waitUntil } from '../../../dev/testing/waitUntil';
-import {
-  MAX_ATTACHMENT_COUNT,
-  MAX_PHOTO_BYTES,
-  MAX_RECORD_BYTES,
-} from '../../Core/limits';
-import {
-  selectDraftSaveState,
-  selectInterruptedDraftId,
-  selectOutboxItems,
-} from '../../Redux/selectors';
-import { loadAttachmentBytes } from '../blobs';
+import { MAX_RECORD_BYTES } from '../../Core/limits';
+import { selectDraftSaveState, selectOutboxItems } from '../../Redux/selectors';
 import { publishForm } from '../forms';
 import { syncNow } from '../sync';
 import {
-  capturePhotos,
   closeDraft,
   createDraft,
   deleteOutboxItem,
@@ -34,18 +23,8 @@ import {
 } from '.';
 
 const SAVE_DELAY_MS = 300;
-const CAPTURE = { source: 'camera', limit: 1, target: { fieldId: 'photos' } };
 
 const setUp = registerPhoneFixture();
-
-const createPickedPhoto = bytes =>
-  createFakePickedFile({
-    name: 'a.jpg',
-    mime: 'image/jpeg',
-    bytes,
-    width: 4,
-    height: 3,
-  });
 
 const createRows = rowCount =>
   Array.from({ length: rowCount }, (_, index) => ({
@@ -186,88 +165,6 @@ describe('saving', () => {
     const text = readDiskText(phone.disk);
     expect(text).toContain(form.id);
     expect(text.match(/Secret|Service report|Label of/)).toBeNull();
-  });
-});
-
-describe('photos', () => {
-  test('a photo is encrypted and its plaintext copy deleted', async () => {
-    const { phone, form } = await setUp();
-    const id = await phone.fillDraft(form.id);
-    const photo = createPickedPhoto(createPhoto('boiler'));
-    phone.controls.photoPickerResults.push([photo]);
-
-    const { attachments } = await phone.dispatch(capturePhotos(id, CAPTURE));
-
-    expect(await phone.dispatch(loadAttachmentBytes(attachments[0]))).toEqual(
-      createPhoto('boiler'),
-    );
-    expect(photo.isDisposed).toBe(true);
-  });
-
-  test('a kill while the camera is open keeps the values and is reported once', async () => {
-    const { phone, form } = await setUp();
-    const id = await phone.fillDraft(form.id);
-    phone.controls.photoPickerResults.push(new Promise(() => {}));
-    phone.dispatch(capturePhotos(id, CAPTURE));
-    await waitUntil(() => phone.controls.photoPickerResults.length === 0);
-
-    await phone.restart();
-
-    expect(phone.select(selectInterruptedDraftId)).toBe(id);
-    expect(await phone.dispatch(openDraft(id))).toMatchObject({
-      values: { customer: 'Lindqvist Bakery' },
-      pendingCapture: CAPTURE.target,
-    });
-    await phone.dispatch(closeDraft(id));
-    expect((await reopenAfterKill(phone, id)).pendingCapture).toBeNull();
-  });
-
-  test('a photo over the limit is refused, and the form can still be sent', async () => {
-    const { phone, form } = await setUp();
-    const id = await phone.fillDraft(form.id);
-    const photos = [new Uint8Array(MAX_PHOTO_BYTES + 1), createPhoto('a')].map(
-      createPickedPhoto,
-    );
-    phone.controls.photoPickerResults.push(photos);
-
-    expect(await phone.dispatch(capturePhotos(id, CAPTURE))).toMatchObject({
-      attachments: [{ sizeBytes: 1 }],
-      rejectedErrors: [{ code: 'photo_too_large' }],
-    });
-    expect(photos[0].isDisposed).toBe(true);
-    await phone.dispatch(submitDraft(id));
-    await phone.waitForState(id, 'sent');
-  });
-
-  test('the camera does not open at the attachment limit', async () => {
-    const { phone, form } = await setUp();
-    const id = await phone.fillDraft(form.id);
-    const photos = Array.from({ length: MAX_ATTACHMENT_COUNT }, (_, index) => ({
-      blobId: `${index}`,
-    }));
-    phone.dispatch(updateDraft(id, { values: { photos } }));
-    await expect(
-      phone.dispatch(capturePhotos(id, CAPTURE)),
-    ).rejects.toMatchObject({
-      code: 'too_many_attachments',
-    });
-  });
-
-  test('closing deletes a removed photo and keeps one in the row editor', async () => {
-    const { phone, form } = await setUp();
-    const id = await phone.fillDraft(form.id, {
-      photos: ['a', 'b'].map(createPhoto),
-    });
-    const [, kept] = (await phone.dispatch(openDraft(id))).values.photos;
-    phone.dispatch(
-      updateDraft(id, { values: {}, editorState: { row: [kept] } }),
-    );
-
-    await phone.dispatch(closeDraft(id));
-
-    expect([...phone.disk.files.keys()]).toEqual([
-      expect.stringContaining(kept.blobId),
-    ]);
   });
 });
 

@@ -47,6 +47,7 @@ const backUpServer = async server => {
     cleanUpFunctions.push(database.drop);
     await runCommand('pg_restore', [
       '--no-owner',
+      '--single-transaction',
       `--dbname=${database.url}`,
       dumpPath,
     ]);

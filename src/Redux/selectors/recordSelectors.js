@@ -25,7 +25,6 @@ export const selectFiles = createListSelector('file');
 export const selectContactGroups = createListSelector('contactGroup');
 export const selectContacts = createListSelector('contact');
 export const selectTasks = createListSelector('task');
-export const selectReviews = createListSelector('review');
 
 /** Returns the organisation's profile record, or null. */
 export const selectProfile = state =>
