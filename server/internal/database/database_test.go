@@ -29,6 +29,15 @@ func TestReplicasMigrateConcurrently(t *testing.T) {
 	assert.NoError(t, err)
 }
 
+func TestNewerSchemaIsRefused(t *testing.T) {
+	t.Parallel()
+	db := dbtest.New(t)
+	_, err := db.Pool.Exec(t.Context(), "UPDATE schema_migrations SET version = version + 1")
+	require.NoError(t, err)
+
+	assert.ErrorContains(t, db.Migrate(t.Context()), "newer release")
+}
+
 func TestDownMigrationsRemoveTheSchema(t *testing.T) {
 	t.Parallel()
 	db := dbtest.New(t)

@@ -5,6 +5,7 @@ import (
 	"embed"
 	"errors"
 	"fmt"
+	"io/fs"
 	"log/slog"
 
 	"github.com/golang-migrate/migrate/v4"
@@ -59,8 +60,11 @@ func (db *DB) migrateSchema() error {
 		return err
 	}
 	upErr := migrator.Up()
-	if errors.Is(upErr, migrate.ErrNoChange) {
+	switch {
+	case errors.Is(upErr, migrate.ErrNoChange):
 		upErr = nil
+	case errors.Is(upErr, fs.ErrNotExist):
+		upErr = fmt.Errorf("the database was migrated by a newer release than this binary: %w", upErr)
 	}
 	sourceErr, driverErr := migrator.Close()
 	return errors.Join(upErr, sourceErr, driverErr)
