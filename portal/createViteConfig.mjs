@@ -47,7 +47,10 @@ export const createViteConfig = ({ name, root, mode, port }) => {
   return {
     root,
     base: `/${name}/`,
-    cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite', name),
+    // Vite allows one server per cache directory, so each test stack names its own.
+    cacheDir:
+      process.env.VITE_CACHE_DIRECTORY ??
+      path.join(PROJECT_DIRECTORY, 'node_modules/.vite', name),
     define,
     plugins: [
       transformJsx(isDevelopment),

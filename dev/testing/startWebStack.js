@@ -13,6 +13,7 @@ import { startMailReceiver } from './startMailReceiver';
 
 const servePreview = async (outputDirectory, serverUrl) => {
   const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}/phone/`;
   return startListeningProcess({
     binaryPath: path.resolve('node_modules/.bin/vite'),
     args: [
@@ -24,8 +25,12 @@ const servePreview = async (outputDirectory, serverUrl) => {
       '--port',
       String(port),
     ],
-    env: { API_URL: serverUrl, NO_COLOR: '1' },
-    parseUrl: line => line.match(/http:\/\/\S+/)?.[0],
+    env: {
+      API_URL: serverUrl,
+      VITE_CACHE_DIRECTORY: `${outputDirectory}-cache`,
+      NO_COLOR: '1',
+    },
+    parseUrl: line => line.includes(url) && url,
   });
 };
 
