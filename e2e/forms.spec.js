@@ -40,6 +40,7 @@ import {
   syncForms,
   toggleCheckbox,
 } from './support/phoneForm';
+import { expireTrial } from './support/serverState';
 
 const FORM_NAME = 'Site visit';
 const SITE_SCHEMA = createSchema(
@@ -271,4 +272,19 @@ test('a member who manages one form sees and publishes only that form', async ({
   await openEditor(portal, FORM_NAME);
   await addField(portal, 'Date', 'Visited on');
   await publishInPortal(portal, { version: 2 });
+});
+
+test('after the trial, the editor opens but cannot save', async ({
+  stack,
+  tenant,
+  openPortal,
+}) => {
+  await tenant.publishForm({ name: FORM_NAME, schema: SITE_SCHEMA });
+  await expireTrial(stack, tenant.id);
+  const portal = await openPortal(tenant.admin);
+
+  await openEditor(portal, FORM_NAME);
+
+  await expect(portal.getByText('Trial ended').first()).toBeVisible();
+  await expect(getButton(portal, 'Save draft')).toBeDisabled();
 });
