@@ -129,3 +129,15 @@ test('refuses a file without a card', async () => {
     code: 'import_vcard_invalid',
   });
 });
+
+test('reads 8-bit text in the charset that a vCard 2.1 file declares', async () => {
+  const text =
+    'BEGIN:VCARD\r\nVERSION:2.1\r\nN;CHARSET=Windows-1252:Weiß;Jörg\r\nEND:VCARD\r\n';
+
+  const { contacts } = await parseContactFile(
+    'outlook.vcf',
+    Buffer.from(text, 'latin1'),
+  );
+
+  expect(contacts).toMatchObject([{ firstName: 'Jörg', lastName: 'Weiß' }]);
+});

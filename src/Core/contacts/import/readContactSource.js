@@ -8,6 +8,9 @@ import { readCsv } from './readCsv';
 import { readVCards } from './readVCards';
 import { readWorkbook } from './readWorkbook';
 import { readTable } from './table';
+import { getDeclaredEncoding } from './vCardLines';
+
+const [DEFAULT_ENCODING] = IMPORT_ENCODINGS;
 
 /**
  * A parsed file. A vCard file has `records`; a table has `columns`, `headerRow`
@@ -15,6 +18,7 @@ import { readTable } from './table';
  *
  * @typedef {object} ContactSource
  * @property {'csv'|'xlsx'|'vcard'} format
+ * @property {string} [encoding] The encoding that a text file was read in.
  * @property {import('./convertSource').SourceRecord[]} [records]
  * @property {import('./headers').Column[]} [columns]
  * @property {{ rowNumber: number, cells: (string|number)[] }} [headerRow]
@@ -41,15 +45,29 @@ const readSheetSource = async (bytes, sheetName) => {
   };
 };
 
+const readVCardSource = (bytes, encoding) => ({
+  format: 'vcard',
+  encoding,
+  records: readVCards(decodeText(bytes, encoding), encoding),
+});
+
+const readCsvSource = (bytes, encoding) => ({
+  format: 'csv',
+  encoding,
+  ...readTable(readCsv(decodeText(bytes, encoding))),
+});
+
 const readSource = async (fileName, bytes, { encoding, sheetName }) => {
   const extension = getFileExtension(fileName);
   if (extension === 'xlsx') {
     return readSheetSource(bytes, sheetName);
   }
-  const text = decodeText(bytes, encoding);
   return ['vcf', 'vcard'].includes(extension)
-    ? { format: 'vcard', records: readVCards(text, encoding) }
-    : { format: 'csv', ...readTable(readCsv(text)) };
+    ? readVCardSource(
+        bytes,
+        encoding ?? getDeclaredEncoding(bytes) ?? DEFAULT_ENCODING,
+      )
+    : readCsvSource(bytes, encoding ?? DEFAULT_ENCODING);
 };
 
 /**
@@ -63,7 +81,7 @@ const readSource = async (fileName, bytes, { encoding, sheetName }) => {
 export const readContactSource = async (
   fileName,
   bytes,
-  { encoding = IMPORT_ENCODINGS[0], sheetName } = {},
+  { encoding, sheetName } = {},
 ) => {
   requireImportableFile(fileName, bytes.length);
   const source = await readSource(fileName, bytes, { encoding, sheetName });

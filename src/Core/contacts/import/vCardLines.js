@@ -1,4 +1,5 @@
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import { normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import ICAL from 'ical.js';
 import quotedPrintable from 'quoted-printable';
 import { decodeText } from './decodeText';
@@ -17,6 +18,21 @@ const DESIGN = {
     ...ICAL.design.vcard3.value,
     text: ICAL.design.icalendar.value.text,
   },
+};
+
+/**
+ * Returns the encoding that the CHARSET parameters of a vCard 2.1 file declare, as Outlook
+ * writes them, or null unless all agree. Later versions are UTF-8 and have no such parameter.
+ */
+export const getDeclaredEncoding = bytes => {
+  const text = latin1toString(bytes);
+  const labels = [...text.matchAll(new RegExp(CHARSET_PATTERN, 'gi'))].map(
+    match => match[1],
+  );
+  const encodings = [...new Set(labels.map(normalizeEncoding))];
+  return encodings.length === 1 && !/^VERSION:[34]/im.test(text)
+    ? encodings[0]
+    : null;
 };
 
 /** Splits a card into content lines, joining folded lines and soft line breaks. */

@@ -23,12 +23,11 @@ const useContactFile = () => {
 
   return {
     fileName: request.pickedFile?.name,
-    encoding: request.encoding,
+    encoding: request.encoding ?? data?.encoding ?? IMPORT_ENCODINGS[0],
     source: data,
     isReading: isLoading && request.pickedFile !== null,
     error,
-    selectFile: pickedFile =>
-      setRequest({ pickedFile, encoding: IMPORT_ENCODINGS[0] }),
+    selectFile: pickedFile => setRequest({ pickedFile }),
     changeOptions: options => setRequest({ ...request, ...options }),
   };
 };
