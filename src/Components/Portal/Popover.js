@@ -66,7 +66,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, shadows }) => ({
     zIndex: 1,
     borderRadius: radii.card,
     borderWidth: sizes.borderWidth,
-    borderColor: colors.border,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
     overflow: 'hidden',
   },

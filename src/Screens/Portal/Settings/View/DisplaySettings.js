@@ -6,14 +6,17 @@ import { SUPPORTED_LANGUAGES } from '../../../../Locales';
 import SettingsCard from './SettingsCard';
 
 const PreferenceChoice = ({ name, values, ...chipProps }) => {
-  const { t } = useTranslation('common');
-  const label = t(`${name}.label`);
+  const { t } = useTranslation('settings');
+  const label = t(`common:${name}.label`);
 
   return (
     <Field label={label}>
       <FilterChips
         label={label}
-        options={values.map(value => ({ value, label: t(`${name}.${value}`) }))}
+        options={values.map(value => ({
+          value,
+          label: t(`common:${name}.${value}`),
+        }))}
         {...chipProps}
       />
     </Field>

@@ -15,15 +15,19 @@ import SettingsCard from './SettingsCard';
 const STATUS_TONES = { trial: 'warning', active: 'success', expired: 'danger' };
 
 const TenantKeyDialog = ({ tenantName, onClose }) => {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('settings');
   const { form, tenantKey } = useTenantKeyDisplay();
   const passwordActions = [
     { title: t('common:cancel'), onPress: onClose },
-    { title: t('key.show'), isLoading: form.isPending, onPress: form.submit },
+    {
+      title: t('account:key.show'),
+      isLoading: form.isPending,
+      onPress: form.submit,
+    },
   ];
   const keyActions = [
     {
-      title: t('key.print'),
+      title: t('account:key.print'),
       icon: 'printer-outline',
       onPress: () => window.print(),
     },
@@ -32,7 +36,7 @@ const TenantKeyDialog = ({ tenantName, onClose }) => {
 
   return (
     <Dialog
-      title={t('key.label')}
+      title={t('account:key.label')}
       width={tenantKey ? 608 : 440}
       onClose={onClose}
       actions={tenantKey ? keyActions : passwordActions}
