@@ -5,7 +5,7 @@ import { Provider } from 'react-redux';
 import UiProvider from './Components/UiProvider';
 import { PlatformProvider } from './Context/PlatformContext';
 import { createAppStore } from './Controllers/createAppStore';
-import { startApp } from './Controllers/session';
+import { saveAndStopApp, startApp } from './Controllers/session';
 import { createI18n } from './Locales';
 
 /**
@@ -19,6 +19,10 @@ const App = ({ platform, navigator: Navigator }) => {
 
   useEffect(() => {
     store.dispatch(startApp());
+    // Android can recreate its activity in a running process, which mounts a second App.
+    return () => {
+      store.dispatch(saveAndStopApp());
+    };
   }, [store]);
 
   return (
