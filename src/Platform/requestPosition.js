@@ -10,9 +10,11 @@ const POSITION_OPTIONS = {
 /**
  * Reads the position from an implementation of the W3C Geolocation interface.
  *
+ * @param {Geolocation} geolocation
+ * @param {PositionOptions} [options] Overrides the defaults.
  * @returns {Promise<{ latitude: number, longitude: number, accuracy: number }>}
  */
-export const requestPosition = geolocation =>
+export const requestPosition = (geolocation, options) =>
   new Promise((resolve, reject) => {
     geolocation.getCurrentPosition(
       ({ coords: { latitude, longitude, accuracy } }) =>
@@ -26,6 +28,6 @@ export const requestPosition = geolocation =>
             `getCurrentPosition failed with code ${error.code}`,
           ),
         ),
-      POSITION_OPTIONS,
+      { ...POSITION_OPTIONS, ...options },
     );
   });

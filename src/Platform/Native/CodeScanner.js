@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { Camera, useCameraDevices } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
@@ -20,6 +20,11 @@ const CodeScanner = ({ formats = 'qr', isTorchOn, onCode, onError, style }) => {
     appState.subscribe,
     appState.isActive,
   );
+  const [isStarted, setIsStarted] = useState(false);
+  const [wasTorchOn, setWasTorchOn] = useState(false);
+  if (isTorchOn && !wasTorchOn) {
+    setWasTorchOn(true);
+  }
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS[formats],
     onBarcodeScanned: barcodes => {
@@ -46,6 +51,8 @@ const CodeScanner = ({ formats = 'qr', isTorchOn, onCode, onError, style }) => {
   if (!device) {
     return <View style={style} />;
   }
+  // Android rejects any torch command, also 'off', until the camera is open, and that calls `onError`.
+  const isTorchControlled = device.hasTorch && isStarted && wasTorchOn;
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
@@ -53,7 +60,11 @@ const CodeScanner = ({ formats = 'qr', isTorchOn, onCode, onError, style }) => {
       device={device}
       isActive={isAppActive}
       outputs={[output]}
-      torchMode={device.hasTorch ? torchMode : undefined}
+      torchMode={isTorchControlled ? torchMode : undefined}
+      // Android's default SurfaceView ignores rounded corners and transforms.
+      implementationMode="compatible"
+      onStarted={() => setIsStarted(true)}
+      onStopped={() => setIsStarted(false)}
       onError={onError}
     />
   );

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Modal, Text, View } from 'react-native';
+import { Button, Modal, ScrollView, Text, View } from 'react-native';
 import { makeStyles, useTheme } from '../../Themes';
 
 /** iOS has no picker dialog of its own, only the inline views that this one wraps. */
@@ -10,8 +10,10 @@ const DatePickerDialog = ({ mode, title, initialDate, onSelect, onClose }) => {
   const theme = useTheme();
   const styles = useStyles();
   const [date, setDate] = useState(initialDate);
+  const [isConfirmed, setIsConfirmed] = useState(false);
 
-  const confirmDate = () => {
+  // `onSelect` may open a dialog, which iOS presents only after it has dismissed this one.
+  const reportDate = () => {
     onClose();
     onSelect(date);
   };
@@ -22,21 +24,26 @@ const DatePickerDialog = ({ mode, title, initialDate, onSelect, onClose }) => {
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      visible={!isConfirmed}
+      onDismiss={isConfirmed ? reportDate : undefined}
     >
       <View style={styles.scrim}>
         <View style={styles.card}>
           <Text role="heading" style={styles.title}>
             {title}
           </Text>
-          <DateTimePicker
-            mode={mode}
-            display={mode === 'date' ? 'inline' : 'spinner'}
-            value={date}
-            locale={i18n.language}
-            themeVariant={theme.mode}
-            accentColor={theme.colors.primary}
-            onValueChange={(event, selectedDate) => setDate(selectedDate)}
-          />
+          {/* The calendar is taller than a phone in landscape. */}
+          <ScrollView style={styles.picker} alwaysBounceVertical={false}>
+            <DateTimePicker
+              mode={mode}
+              display={mode === 'date' ? 'inline' : 'spinner'}
+              value={date}
+              locale={i18n.language}
+              themeVariant={theme.mode}
+              accentColor={theme.colors.primary}
+              onValueChange={(event, selectedDate) => setDate(selectedDate)}
+            />
+          </ScrollView>
           <View style={styles.actions}>
             <Button
               title={t('cancel')}
@@ -46,7 +53,7 @@ const DatePickerDialog = ({ mode, title, initialDate, onSelect, onClose }) => {
             <Button
               title={t('done')}
               color={theme.colors.primary}
-              onPress={confirmDate}
+              onPress={() => setIsConfirmed(true)}
             />
           </View>
         </View>
@@ -64,12 +71,14 @@ const useStyles = makeStyles(({ colors, radii, spacing, typography }) => ({
   },
   card: {
     maxWidth: 360,
+    maxHeight: '90%',
     padding: spacing.lg,
     gap: spacing.sm,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
   title: { ...typography.header, color: colors.text },
+  picker: { flexGrow: 0 },
   actions: {
     flexDirection: 'row',
     justifyContent: 'flex-end',

@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { toByteArray } from 'react-native-quick-base64';
 import SignatureCanvas from 'react-native-signature-canvas';
+import { makeStyles } from '../../Themes';
 import {
   SIGNATURE_INK_COLOR,
   SIGNATURE_PAPER_COLOR,
@@ -19,7 +20,6 @@ const PAGE_STYLE = `
 
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
-const HORIZONTAL_MARGIN = 32;
 
 const decodePngDataUri = dataUri => {
   const bytes = toByteArray(dataUri.slice(dataUri.indexOf(',') + 1));
@@ -31,47 +31,98 @@ const decodePngDataUri = dataUri => {
   };
 };
 
+const getCanvasStyle = (canvasSize, frameSize) => ({
+  ...canvasSize,
+  transform: [
+    {
+      scale: Math.min(
+        frameSize.width / canvasSize.width,
+        frameSize.height / canvasSize.height,
+      ),
+    },
+  ],
+});
+
+/**
+ * A resized canvas clips the strokes outside its new bounds. So the canvas keeps its size
+ * from the first stroke on, and is scaled into its frame after a rotation.
+ */
 const SignaturePad = ({ ref, label, onChange, style }) => {
+  const styles = useStyles();
   const canvasRef = useRef(null);
   const pendingReadRef = useRef(null);
-  const { width, height } = useWindowDimensions();
-  // The canvas redraws its strokes on rotation, and would clip those beyond the portrait width.
-  const widthLimit = { maxWidth: Math.min(width, height) - HORIZONTAL_MARGIN };
+  const [frameSize, setFrameSize] = useState(null);
+  const [signedSize, setSignedSize] = useState(null);
 
   useImperativeHandle(ref, () => ({
     clear: () => canvasRef.current.clearSignature(),
-    readImage: () =>
+    // A web view that is still loading would never answer.
+    readImage: async () =>
+      signedSize &&
       new Promise((resolve, reject) => {
         pendingReadRef.current = { resolve, reject };
         canvasRef.current.readSignature();
       }),
   }));
 
+  const handleLayout = event => {
+    const { width, height } = event.nativeEvent.layout;
+    if (width > 0 && height > 0) {
+      setFrameSize({ width, height });
+    }
+  };
+
+  const handleBegin = () => {
+    setSignedSize(signedSize ?? frameSize);
+    onChange?.(false);
+  };
+
+  const handleClear = () => {
+    setSignedSize(null);
+    onChange?.(true);
+  };
+
   return (
-    <View aria-label={label} style={[styles.paper, style, widthLimit]}>
-      <SignatureCanvas
-        ref={canvasRef}
-        trimWhitespace
-        nestedScrollEnabled
-        penColor={SIGNATURE_INK_COLOR}
-        backgroundColor={SIGNATURE_PAPER_COLOR}
-        minWidth={SIGNATURE_STROKE_WIDTH / 2}
-        maxWidth={SIGNATURE_STROKE_WIDTH}
-        webStyle={PAGE_STYLE}
-        onBegin={() => onChange?.(false)}
-        onClear={() => onChange?.(true)}
-        onOK={dataUri =>
-          pendingReadRef.current?.resolve(decodePngDataUri(dataUri))
-        }
-        onEmpty={() => pendingReadRef.current?.resolve(null)}
-        onError={error => pendingReadRef.current?.reject(error)}
-      />
+    <View aria-label={label} style={[styles.pad, style]}>
+      <View
+        style={[StyleSheet.absoluteFill, styles.frame]}
+        onLayout={handleLayout}
+      >
+        {frameSize && (
+          <View
+            style={[
+              styles.paper,
+              getCanvasStyle(signedSize ?? frameSize, frameSize),
+            ]}
+          >
+            <SignatureCanvas
+              ref={canvasRef}
+              trimWhitespace
+              nestedScrollEnabled
+              penColor={SIGNATURE_INK_COLOR}
+              backgroundColor={SIGNATURE_PAPER_COLOR}
+              minWidth={SIGNATURE_STROKE_WIDTH / 2}
+              maxWidth={SIGNATURE_STROKE_WIDTH}
+              webStyle={PAGE_STYLE}
+              onBegin={handleBegin}
+              onClear={handleClear}
+              onOK={dataUri =>
+                pendingReadRef.current?.resolve(decodePngDataUri(dataUri))
+              }
+              onEmpty={() => pendingReadRef.current?.resolve(null)}
+              onError={error => pendingReadRef.current?.reject(error)}
+            />
+          </View>
+        )}
+      </View>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  paper: { backgroundColor: SIGNATURE_PAPER_COLOR, overflow: 'hidden' },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  pad: { backgroundColor: colors.neutralTint, overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  paper: { backgroundColor: SIGNATURE_PAPER_COLOR },
+}));
 
 export default SignaturePad;
