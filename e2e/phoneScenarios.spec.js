@@ -179,6 +179,35 @@ test.describe('table rows', () => {
     await expect(rows).toHaveText(rowTexts);
   });
 
+  test('lose their changes on Discard, also after a restart, and Undo restores them', async ({
+    openFields,
+  }) => {
+    const { page } = await openFields([PARTS]);
+    await addRow(page, 'Parts', { Part: 'Gasket' });
+    await page.getByRole('button', { name: /^Edit row 1/ }).click();
+    await fillField(getRowEditor(page), 'Part', 'Valve');
+    await waitUntilSaved(page);
+    await restartPhone(page);
+    await reopenDraft(page);
+
+    await getButton(page, 'Discard').click();
+    await expect(page.getByTestId('row-1')).toContainText('Gasket');
+    await getButton(page, 'Undo').click();
+
+    await expect(page.getByTestId(/^row-/)).toHaveText([/Valve/]);
+  });
+
+  test('are dropped on Discard if they are new', async ({ openFields }) => {
+    const { page } = await openFields([PARTS]);
+    await getButton(page, 'Add row').click();
+    await fillField(getRowEditor(page), 'Part', 'Valve');
+
+    await getButton(page, 'Discard').click();
+
+    await expect(page.getByText('Changes to row 1 discarded')).toBeVisible();
+    await expect(page.getByTestId(/^row-/)).toHaveCount(0);
+  });
+
   test('can be duplicated, and an untouched new row is dropped', async ({
     openFields,
   }) => {

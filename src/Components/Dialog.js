@@ -25,6 +25,7 @@ const Dialog = ({
   error,
   actions = [],
   width = 440,
+  modalProps,
   children,
 }) => {
   const { t } = useTranslation('common');
@@ -46,6 +47,7 @@ const Dialog = ({
       // react-native-web drops `role` while a popover covers the dialog, but keeps aria-modal.
       accessibilityRole={Platform.select({ web: 'dialog' })}
       onRequestClose={onClose}
+      {...modalProps}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View

@@ -22,6 +22,7 @@ const NO_CONTACTS = [];
  * @param {object} props
  * @param {import('react').Ref<{ validate: () => boolean }>} [props.ref] `validate` shows all errors and scrolls to the first.
  * @param {import('./FormContext').AttachmentStore} [props.attachments] Defaults to a store in memory.
+ * @param {boolean} [props.isCapturing] Whether `attachments` is still encrypting photos.
  * @param {'fill'|'correction'|'prefill'} [props.mode] A correction needs no signature; a prefill needs no answer at all.
  * @param {import('react').ReactNode} [props.status] Shown beside the progress.
  * @param {import('react').ReactNode} [props.header] Shown above the first field.
@@ -33,6 +34,7 @@ const FormRenderer = ({
   values,
   onChange,
   attachments,
+  isCapturing = false,
   contacts = NO_CONTACTS,
   mode = 'fill',
   status,
@@ -102,6 +104,7 @@ const FormRenderer = ({
       commitValues,
       hasInvalidAnswers,
       attachments: attachments ?? memoryAttachments,
+      isCapturing,
       contacts,
       isPrefill,
       initialOpenRow,
@@ -114,6 +117,7 @@ const FormRenderer = ({
       hasInvalidAnswers,
       attachments,
       memoryAttachments,
+      isCapturing,
       contacts,
       isPrefill,
       initialOpenRow,

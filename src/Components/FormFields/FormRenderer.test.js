@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRef, useState } from 'react';
 import { createNodePlatform } from '../../../dev/fakes/createNodePlatform';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
+import { reportModalDismissal } from '../../../dev/testing/reportModalDismissal';
 import { SAMPLE_SIGNER } from '../../../dev/testing/sampleImages';
 import { createSchema } from '../../../dev/testing/formBuilders';
 import { createLabelledField as field } from '../../../dev/testing/serviceReportSchema';
@@ -164,8 +165,22 @@ describe('a signed form', () => {
 
     fireEvent.changeText(screen.getByLabelText('Site'), 'Hotel');
     await pressButton('Change and clear');
+    await reportModalDismissal();
 
     expect(form.values).toEqual({ site: 'Hotel' });
+  });
+
+  test('opens the row editor only after iOS has dismissed the dialog', async () => {
+    const columns = [field('part', 'text', 'Part')];
+    const table = field('parts', 'table', 'Parts', { columns });
+    await renderForm([...fields, table], { initialValues });
+
+    await pressButton('Add row');
+    await pressButton('Change and clear');
+    expect(screen.queryByText('New row')).toBeNull();
+    await reportModalDismissal();
+
+    expect(screen.getByText('New row')).toBeOnTheScreen();
   });
 });
 

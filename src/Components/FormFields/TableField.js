@@ -40,16 +40,18 @@ const TableField = props => {
                 row={row}
                 rowNumber={firstIndex + offset + 1}
                 isErrorShown={row.id !== table.openRowId}
-                onEdit={table.openRow}
+                onEdit={table.editRow}
                 onDelete={table.deleteRow}
               />
             ))}
         </View>
       )}
-      {table.deletion && (
+      {table.removal && (
         <UndoBar
-          message={t('table.deleted', { number: table.deletion.index + 1 })}
-          onUndo={table.undoDeletion}
+          message={t(`table.${table.removal.type}`, {
+            number: table.removal.index + 1,
+          })}
+          onUndo={table.undoRemoval}
         />
       )}
       <View style={styles.footer}>
@@ -72,9 +74,11 @@ const TableField = props => {
           rowNumber={table.openRowIndex + 1}
           rowCount={rows.length}
           isNew={table.isOpenRowNew}
+          isChanged={table.isOpenRowChanged}
           areErrorsShown={areErrorsShown && !table.isOpenRowNew}
           CellView={CellView}
-          onClose={table.closeRow}
+          onClose={table.closeEditor}
+          onDiscard={table.discardChanges}
           onSave={table.keepRow}
           onDelete={table.deleteRow}
           onDuplicate={table.duplicateRow}

@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import Dialog from '../Dialog';
 import { useFormContext } from './FormContext';
+import SignedChangeDialog from './Parts/SignedChangeDialog';
 
 /** Returns the change that gives the field or cell at `target` the `value`. */
 export const createValueChange = (target, value) => ({
@@ -15,7 +14,6 @@ export const createValueChange = (target, value) => ({
  * and the `dialog` that asks. Render `dialog` inside the topmost modal, or iOS cannot present it.
  */
 const useGuardedChange = () => {
-  const { t } = useTranslation();
   const { previewChange, commitValues } = useFormContext();
   const [pendingRequest, setPendingRequest] = useState(null);
 
@@ -32,33 +30,17 @@ const useGuardedChange = () => {
     [previewChange, commitValues],
   );
 
-  const rejectChange = () => setPendingRequest(null);
-
   const acceptChange = () => {
     setPendingRequest(null);
     commitValues(previewChange(pendingRequest.change).values);
     pendingRequest.onApplied?.();
   };
 
-  const count = pendingRequest?.clearedSignatureCount;
   const dialog = pendingRequest && (
-    <Dialog
-      isVisible
-      title={t('fill:signedChange.title')}
-      message={t('fill:signedChange.message', { count })}
-      onClose={rejectChange}
-      actions={[
-        {
-          title: t('fill:signedChange.keep', { count }),
-          variant: 'neutral',
-          onPress: rejectChange,
-        },
-        {
-          title: t('fill:signedChange.confirm'),
-          variant: 'danger',
-          onPress: acceptChange,
-        },
-      ]}
+    <SignedChangeDialog
+      signatureCount={pendingRequest.clearedSignatureCount}
+      onAccept={acceptChange}
+      onReject={() => setPendingRequest(null)}
     />
   );
 

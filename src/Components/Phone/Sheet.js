@@ -1,12 +1,14 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import useModalDismissal from '../../Hooks/useModalDismissal';
 import { makeStyles, useTheme } from '../../Themes';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import { contentColumn } from './contentColumn';
 import Overlay from './Overlay';
+import useFocusedInputReveal from './useFocusedInputReveal';
 
 const BACKDROP_PROPS = { accessible: false, tabIndex: -1 };
 
@@ -16,6 +18,7 @@ const BACKDROP_PROPS = { accessible: false, tabIndex: -1 };
  * `ref.current.close(afterClose)` slides it out, then calls `onClose` and `afterClose`.
  * Open dialogs and system pickers from `afterClose`, because iOS presents one modal per parent.
  * With `isScrollable={false}`, scroll with the FlatList of react-native-actions-sheet.
+ * While `isLocked`, the user cannot close it.
  */
 const Sheet = ({
   ref,
@@ -24,7 +27,9 @@ const Sheet = ({
   subtitle,
   subtitleColor = 'textSecondary',
   onClose,
+  headerAction,
   footer,
+  isLocked = false,
   isScrollable = true,
   isFullHeight = false,
   children,
@@ -34,8 +39,16 @@ const Sheet = ({
   const styles = useStyles();
   const actionSheetRef = useRef(null);
   const afterCloseRef = useRef(null);
+  const { dismissModal, modalProps } = useModalDismissal();
+  const defaultScrollViewRef = useRef(null);
+  const contentScrollViewRef = scrollViewRef ?? defaultScrollViewRef;
+  const revealFocusedInput = useFocusedInputReveal(contentScrollViewRef);
 
-  const [isVisible, setIsVisible] = useState(true);
+  // The library's drag gesture keeps the `onClose` property of its first render.
+  const onCloseRef = useRef(onClose);
+  useLayoutEffect(() => {
+    onCloseRef.current = onClose;
+  });
 
   const close = afterClose => {
     afterCloseRef.current = afterClose;
@@ -48,26 +61,23 @@ const Sheet = ({
   }, []);
 
   const finishClosing = () => {
-    onClose();
+    onCloseRef.current();
     afterCloseRef.current?.();
   };
-
-  // iOS presents the next modal only after it has dismissed this one, and only iOS reports that.
-  const handleHidden =
-    Platform.OS === 'ios' ? () => setIsVisible(false) : finishClosing;
 
   return (
     <Overlay
       label={title}
-      visible={isVisible}
-      onDismiss={isVisible ? undefined : finishClosing}
-      onRequestClose={() => close()}
+      onRequestClose={() => !isLocked && close()}
+      {...modalProps}
     >
       <ActionSheet
         ref={actionSheetRef}
         isModal={false}
         closeOnPressBack={false}
-        gestureEnabled
+        closeOnTouchBackdrop={!isLocked}
+        gestureEnabled={!isLocked}
+        headerAlwaysVisible
         disableElevation
         overdrawEnabled={false}
         overlayColor={colors.scrim}
@@ -75,7 +85,7 @@ const Sheet = ({
         backdropProps={BACKDROP_PROPS}
         containerStyle={[styles.sheet, isFullHeight && styles.fullHeight]}
         indicatorStyle={styles.handle}
-        onClose={handleHidden}
+        onClose={() => dismissModal(finishClosing)}
       >
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -88,15 +98,18 @@ const Sheet = ({
               </Text>
             )}
           </View>
+          {headerAction}
           <IconButton
             icon="close"
             label={t('common:close')}
+            isDisabled={isLocked}
             onPress={() => close()}
           />
         </View>
         {isScrollable ? (
           <ScrollView
-            ref={scrollViewRef}
+            ref={contentScrollViewRef}
+            onLayout={revealFocusedInput}
             style={styles.scrollView}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlatform } from '../../../Context/PlatformContext';
+import useModalDismissal from '../../../Hooks/useModalDismissal';
 import { makeStyles } from '../../../Themes';
 import Overlay from '../../Phone/Overlay';
 import Screen from '../../Phone/Screen';
@@ -12,9 +13,10 @@ const ScannerOverlay = ({ title, onCode, onError, onClose }) => {
   const { CodeScanner } = usePlatform().components;
   const styles = useStyles();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const { dismissModal, modalProps } = useModalDismissal();
 
   return (
-    <Overlay label={title} onRequestClose={onClose}>
+    <Overlay label={title} onRequestClose={onClose} {...modalProps}>
       <Screen
         title={title}
         onBack={onClose}
@@ -30,7 +32,7 @@ const ScannerOverlay = ({ title, onCode, onError, onClose }) => {
         <CodeScanner
           formats="all"
           isTorchOn={isTorchOn}
-          onCode={onCode}
+          onCode={code => dismissModal(() => onCode(code))}
           onError={onError}
           style={styles.scanner}
         />

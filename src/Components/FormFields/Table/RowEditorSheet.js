@@ -10,22 +10,27 @@ import { isPrefillable } from '../../../Core/tasks/prefill';
 import useFieldScrolling from '../useFieldScrolling';
 import useGuardedChange from '../useGuardedChange';
 
-/** Edits one row. Each keystroke changes the form, so closing the sheet or killing the app loses nothing. */
+/**
+ * Edits one row. Each keystroke changes the form, so closing the sheet or killing the app loses nothing.
+ * It stays open while photos are being encrypted, because their cell adds them to the row.
+ */
 const RowEditorSheet = ({
   table,
   row,
   rowNumber,
   rowCount,
   isNew,
+  isChanged,
   areErrorsShown,
   CellView,
   onClose,
   onSave,
+  onDiscard,
   onDelete,
   onDuplicate,
 }) => {
   const { t } = useTranslation('fill');
-  const { isPrefill } = useFormContext();
+  const { isPrefill, isCapturing } = useFormContext();
   const { requestChange, dialog } = useGuardedChange();
   const { scrollViewRef, contentRef, fieldNodes, scrollToField } =
     useFieldScrolling();
@@ -60,7 +65,18 @@ const RowEditorSheet = ({
           : `${table.label} · ${t('table.rowCount', { count: rowCount })}`
       }
       subtitleColor={isErrorCountShown ? 'danger' : undefined}
+      isLocked={isCapturing}
       onClose={onClose}
+      headerAction={
+        isChanged && (
+          <Button
+            title={t('table.discard')}
+            variant="text"
+            isDisabled={isCapturing}
+            onPress={() => sheetRef.current.close(onDiscard)}
+          />
+        )
+      }
       footer={
         <>
           <IconButton
@@ -68,6 +84,7 @@ const RowEditorSheet = ({
             variant="outline"
             color="danger"
             label={t('table.deleteThisRow')}
+            isDisabled={isCapturing}
             onPress={() => sheetRef.current.close(() => onDelete(row.id))}
           />
           <IconButton
@@ -75,10 +92,12 @@ const RowEditorSheet = ({
             variant="outline"
             color="primary"
             label={t('table.duplicateRow')}
+            isDisabled={isCapturing}
             onPress={() => saveRow(() => onDuplicate(row.id))}
           />
           <Button
             title={t('table.saveRow')}
+            isDisabled={isCapturing}
             style={styles.saveButton}
             onPress={() => saveRow()}
           />

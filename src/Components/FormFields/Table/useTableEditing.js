@@ -16,22 +16,30 @@ const findRowIndex = (rows, rowId) => rows.findIndex(row => row.id === rowId);
 const getPageIndex = rowIndex =>
   Math.floor(Math.max(rowIndex, 0) / ROWS_PER_PAGE);
 
-/** The state and actions of a table field: its page, its open row and its last deletion. */
+// Compares by content, because both rows are parsed separately after a restart.
+const isRowChanged = (row, originalRow) =>
+  Boolean(row && originalRow) &&
+  JSON.stringify(row.values) !== JSON.stringify(originalRow.values);
+
+/** The state and actions of a table field: its page, its open row and its last deletion or discard. */
 const useTableEditing = ({ field, state, errorTarget, requestChange }) => {
   const { crypto, clock } = usePlatform();
   const { initialOpenRow, onOpenRowChange } = useFormContext();
   const fieldId = field.id;
   const rows = state.value ?? [];
-  const [openRowId, setOpenRowId] = useState(
-    initialOpenRow?.fieldId === fieldId ? initialOpenRow.rowId : null,
+  const [openRow, setOpenRow] = useState(
+    initialOpenRow?.fieldId === fieldId ? initialOpenRow : null,
   );
-  const [newRowId, setNewRowId] = useState(null);
-  const [deletion, setDeletion] = useState(null);
-  const [requestedPageIndex, setPageIndex] = useState(() =>
-    getPageIndex(findRowIndex(rows, openRowId)),
+  const openRowIndex = findRowIndex(rows, openRow?.rowId);
+  const isOpenRowChanged = isRowChanged(
+    rows[openRowIndex],
+    openRow?.originalRow,
   );
-  // The row as `addRow` created it, until the user saves it.
-  const unsavedRowRef = useRef(null);
+  const [removal, setRemoval] = useState(null);
+  const [requestedPageIndex, setPageIndex] = useState(
+    getPageIndex(openRowIndex),
+  );
+  const isOpenRowSavedRef = useRef(false);
 
   const latestRowsRef = useRef(rows);
   useLayoutEffect(() => {
@@ -46,28 +54,43 @@ const useTableEditing = ({ field, state, errorTarget, requestChange }) => {
     }
   }, [errorTarget]);
 
-  const openRow = useCallback(
-    rowId => {
-      setOpenRowId(rowId);
-      onOpenRowChange?.(rowId && { fieldId, rowId });
+  const openEditor = useCallback(
+    (row, { isNew = false } = {}) => {
+      const nextOpenRow = { fieldId, rowId: row.id, originalRow: row, isNew };
+      isOpenRowSavedRef.current = false;
+      // Undoing a discard would overwrite the edits that follow.
+      setRemoval(current => (current?.row.id === row.id ? null : current));
+      setOpenRow(nextOpenRow);
+      onOpenRowChange?.(nextOpenRow);
     },
     [fieldId, onOpenRowChange],
+  );
+
+  const editRow = useCallback(
+    rowId => openEditor(latestRowsRef.current.find(row => row.id === rowId)),
+    [openEditor],
+  );
+
+  const removeRow = useCallback(
+    (rowId, onRemoved) =>
+      requestChange({ type: 'removeRow', fieldId, rowId }, onRemoved),
+    [fieldId, requestChange],
   );
 
   const insertRow = (row, index, onInserted) =>
     requestChange({ type: 'insertRow', fieldId, row, index }, () => {
       setPageIndex(getPageIndex(index));
-      setDeletion(null);
+      setRemoval(null);
       onInserted?.();
     });
 
+  /** Inserts `row` at `index`, and replaces the row with its id if there is one. */
+  const restoreRow = (row, index, onRestored) =>
+    removeRow(row.id, () => insertRow(row, index, onRestored));
+
   const addRow = () => {
     const row = createRow(field, { id: createId(crypto), nowMs: clock.now() });
-    insertRow(row, rows.length, () => {
-      unsavedRowRef.current = row;
-      setNewRowId(row.id);
-      openRow(row.id);
-    });
+    insertRow(row, rows.length, () => openEditor(row, { isNew: true }));
   };
 
   const duplicateRow = rowId => {
@@ -75,7 +98,7 @@ const useTableEditing = ({ field, state, errorTarget, requestChange }) => {
     const row = copyRow(field, latestRowsRef.current[index], {
       id: createId(crypto),
     });
-    insertRow(row, index + 1, () => openRow(row.id));
+    insertRow(row, index + 1, () => openEditor(row));
   };
 
   const deleteRow = useCallback(
@@ -83,42 +106,50 @@ const useTableEditing = ({ field, state, errorTarget, requestChange }) => {
       const index = findRowIndex(latestRowsRef.current, rowId);
       const row = latestRowsRef.current[index];
       if (row) {
-        requestChange({ type: 'removeRow', fieldId, rowId }, () =>
-          setDeletion({ row, index }),
-        );
+        removeRow(rowId, () => setRemoval({ type: 'deleted', row, index }));
       }
     },
-    [fieldId, requestChange],
+    [removeRow],
   );
 
-  const closeRow = () => {
-    const unsavedRow = unsavedRowRef.current;
-    unsavedRowRef.current = null;
-    setNewRowId(null);
-    openRow(null);
-    // An edit replaces the row object, so an identical one was dismissed untouched.
-    if (latestRowsRef.current.includes(unsavedRow)) {
-      requestChange({ type: 'removeRow', fieldId, rowId: unsavedRow.id });
+  const discardChanges = () => {
+    const index = openRowIndex;
+    const row = latestRowsRef.current[index];
+    const offerUndo = () => setRemoval({ type: 'discarded', row, index });
+    if (openRow.isNew) {
+      removeRow(row.id, offerUndo);
+    } else {
+      restoreRow(openRow.originalRow, index, offerUndo);
+    }
+  };
+
+  const closeEditor = () => {
+    setOpenRow(null);
+    onOpenRowChange?.(null);
+    if (openRow.isNew && !isOpenRowChanged && !isOpenRowSavedRef.current) {
+      removeRow(openRow.rowId);
     }
   };
 
   return {
     pageIndex: Math.min(requestedPageIndex, getPageIndex(rows.length - 1)),
     setPageIndex,
-    openRowId,
-    openRowIndex: findRowIndex(rows, openRowId),
-    isOpenRowNew: openRowId !== null && openRowId === newRowId,
-    deletion,
-    openRow,
-    closeRow,
+    openRowId: openRow?.rowId,
+    openRowIndex,
+    isOpenRowNew: Boolean(openRow?.isNew),
+    isOpenRowChanged,
+    removal,
+    editRow,
+    closeEditor,
     addRow,
     duplicateRow,
     deleteRow,
+    discardChanges,
     keepRow: () => {
-      unsavedRowRef.current = null;
+      isOpenRowSavedRef.current = true;
     },
-    undoDeletion: () =>
-      insertRow(deletion.row, Math.min(deletion.index, rows.length)),
+    undoRemoval: () =>
+      restoreRow(removal.row, Math.min(removal.index, rows.length)),
   };
 };
 

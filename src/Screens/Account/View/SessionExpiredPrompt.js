@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import Banner from '../../../Components/Banner';
@@ -12,7 +13,8 @@ const ActivePrompt = () => {
   const insets = useSafeAreaInsets();
   const { spacing } = useTheme();
   const styles = useStyles();
-  const [isPostponed, setIsPostponed] = useState(false);
+  // iOS cannot present the dialog over an open sheet, picker or viewer, so it starts with the bar.
+  const [isPostponed, setIsPostponed] = useState(Platform.OS === 'ios');
 
   if (!isPostponed) {
     return <SessionExpiredDialog onClose={() => setIsPostponed(true)} />;

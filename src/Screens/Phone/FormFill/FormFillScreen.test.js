@@ -5,6 +5,7 @@ import { Text } from 'react-native';
 import { createFakePickedFile } from '../../../../dev/fakes/createFakePickedFile';
 import { readStoredSubmissions } from '../../../../dev/testing/readStoredSubmissions';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { reportModalDismissal } from '../../../../dev/testing/reportModalDismissal';
 import { startServer } from '../../../../dev/testing/servers';
 import { createSchema } from '../../../../dev/testing/formBuilders';
 import { createLabelledField as field } from '../../../../dev/testing/serviceReportSchema';
@@ -44,17 +45,16 @@ afterEach(async () => {
 
 const renderDraft = async draftId => {
   await renderWithProviders(
-    <NavigationContainer>
+    <NavigationContainer
+      initialState={{
+        routes: [{ name: 'Home' }, { name: 'FormFill', params: { draftId } }],
+      }}
+    >
       <Stack.Navigator
-        initialRouteName="FormFill"
         screenOptions={{ headerShown: false, animation: 'none' }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen
-          name="FormFill"
-          component={FormFillScreen}
-          initialParams={{ draftId }}
-        />
+        <Stack.Screen name="FormFill" component={FormFillScreen} />
       </Stack.Navigator>
     </NavigationContainer>,
     app,
@@ -74,13 +74,9 @@ const createTestDraft = async fields => {
 const pressButton = name =>
   fireEvent.press(screen.getByRole('button', { name }));
 
-/** Presses an action of a sheet, and reports the dismissal of its Modal as iOS does. */
 const chooseSheetAction = async name => {
   pressButton(name);
-  const modal = await waitFor(() =>
-    screen.UNSAFE_getByProps({ visible: false, transparent: true }),
-  );
-  fireEvent(modal, 'dismiss');
+  await reportModalDismissal();
 };
 
 const waitForSentSubmissions = async () => {
@@ -116,26 +112,62 @@ test('a photo over the limit is refused at capture, and the form can still be se
   expect(submission.payload.values).toEqual({ site: 'Bakery' });
 });
 
-test('Submit waits for a photo that is still being processed', async () => {
-  await renderDraft(
-    await createTestDraft([field('photos', 'photo', 'Photos')]),
-  );
+/** Starts a capture in the field "Photos". Resolves to a function that delivers its photo. */
+const startCapture = async () => {
   let resolvePicker;
   const pickerResult = new Promise(resolve => {
     resolvePicker = resolve;
   });
   app.platform.controls.photoPickerResults.push(pickerResult);
-
   pressButton('Add a photo to Photos');
   await chooseSheetAction('Take a photo');
+  return () =>
+    resolvePicker([
+      createFakePickedFile({
+        name: 'gauge.jpg',
+        mime: 'image/jpeg',
+        bytes: new Uint8Array(10),
+      }),
+    ]);
+};
+
+test('Back keeps the form open for a photo that is still being processed', async () => {
+  await renderDraft(
+    await createTestDraft([field('photos', 'photo', 'Photos')]),
+  );
+  const deliverPhoto = await startCapture();
+
+  pressButton('Back');
+  await screen.findByText(/photos are still being saved/);
+  deliverPhoto();
+
+  expect(await screen.findByText('1 photo')).toBeOnTheScreen();
+});
+
+test('the row editor stays open for a photo that is still being processed', async () => {
+  const columns = [field('photos', 'photo', 'Photos')];
+  await renderDraft(
+    await createTestDraft([field('parts', 'table', 'Parts', { columns })]),
+  );
+  pressButton('Add row');
+  const deliverPhoto = await startCapture();
+
+  expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save row' })).toBeDisabled();
+  deliverPhoto();
+
+  await screen.findAllByText('1 photo');
+  expect(screen.getByRole('button', { name: 'Save row' })).toBeEnabled();
+});
+
+test('Submit waits for a photo that is still being processed', async () => {
+  await renderDraft(
+    await createTestDraft([field('photos', 'photo', 'Photos')]),
+  );
+
+  const deliverPhoto = await startCapture();
   expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
-  resolvePicker([
-    createFakePickedFile({
-      name: 'gauge.jpg',
-      mime: 'image/jpeg',
-      bytes: new Uint8Array(10),
-    }),
-  ]);
+  deliverPhoto();
   await screen.findByText('1 photo');
   pressButton('Submit');
 

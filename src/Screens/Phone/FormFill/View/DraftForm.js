@@ -30,7 +30,7 @@ const DraftForm = ({ draft, navigation }) => {
   const { showToast } = useToast();
   const contacts = useSelector(state => selectFormContacts(state, schema));
   const { attachments, isCapturing } = useDraftAttachments(id);
-  const allowLeave = useUnsavedDraftGuard(navigation, id);
+  const allowLeave = useUnsavedDraftGuard(navigation, id, { isCapturing });
   const formRef = useRef(null);
   const [values, setValues] = useState(draft.values);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -142,6 +142,7 @@ const DraftForm = ({ draft, navigation }) => {
         values={values}
         onChange={changeValues}
         attachments={attachments}
+        isCapturing={isCapturing}
         contacts={contacts}
         mode={draft.correction ? 'correction' : 'fill'}
         status={<SaveStatus draftId={id} />}
