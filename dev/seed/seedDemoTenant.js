@@ -6,7 +6,7 @@ import {
 } from '../../src/Controllers/submissions/review';
 import { createTask } from '../../src/Controllers/tasks';
 import { createContactValue } from '../../src/Core/form';
-import { createTemplateForm } from '../../src/Core/form/templates';
+import { TEMPLATES, createTemplateForm } from '../../src/Core/form/templates';
 import { createTestTenant, startSignedInApp } from '../testing/testAccounts';
 import { DEMO_KEY, DEMO_PASSWORD, DEMO_USERS } from './demoAccounts';
 import { DEMO_CUSTOMERS } from './demoContacts';
@@ -27,6 +27,7 @@ const publishForms = async (tenant, { fieldGroup, officeGroup }) => {
     const form = await tenant.publishForm({
       name,
       schema,
+      templateId: TEMPLATES.find(({ key }) => key === templateKey).id,
       groupId: fieldGroup.id,
     });
     await tenant.setPermission(
