@@ -74,6 +74,19 @@ const storePhotos = (draft, photos) => async dispatch => {
   return { attachments, rejectedErrors };
 };
 
+const runCapture =
+  (draft, { source, limit, target }) =>
+  async (dispatch, getState, { platform }) => {
+    try {
+      dispatch(changeDraftContent(draft, { pendingCapture: target }));
+      await dispatch(flushDraft(draft, { isForced: true }));
+      const photos = await platform.pickers.pickPhotos({ source, limit });
+      return await dispatch(storePhotos(draft, photos));
+    } finally {
+      dispatch(changeDraftContent(draft, { pendingCapture: null }));
+    }
+  };
+
 /**
  * Opens the camera or the photo library, and encrypts the photos. The draft is
  * saved first, because Android can kill the app while the camera is open.
@@ -86,19 +99,30 @@ const storePhotos = (draft, photos) => async dispatch => {
  * @returns {Function} A thunk that resolves to `{ attachments, rejectedErrors }`.
  */
 export const capturePhotos =
-  (id, { source, limit, target }) =>
-  async (dispatch, getState, { platform, services: { drafts } }) => {
+  (id, options) =>
+  async (dispatch, getState, { services: { drafts } }) => {
     const draft = requireDraft(drafts, id);
     requireAttachmentCount(countAttachments(draft) + 1);
+    const capture = dispatch(runCapture(draft, options));
+    draft.activeCaptures.add(capture);
     try {
-      dispatch(changeDraftContent(draft, { pendingCapture: target }));
-      await dispatch(flushDraft(draft, { isForced: true }));
-      const photos = await platform.pickers.pickPhotos({ source, limit });
-      return await dispatch(storePhotos(draft, photos));
+      return await capture;
     } finally {
-      dispatch(changeDraftContent(draft, { pendingCapture: null }));
+      draft.activeCaptures.delete(capture);
     }
   };
+
+/**
+ * Resolves once the photos of the running captures are in the draft's values.
+ * The caller of `capturePhotos` puts them there, also after its screen has closed.
+ */
+export const waitForCaptures = async draft => {
+  if (draft?.activeCaptures.size > 0) {
+    await Promise.allSettled([...draft.activeCaptures]);
+    // A timer fires after every continuation of the captures' promises.
+    await new Promise(resolve => setTimeout(resolve, 0));
+  }
+};
 
 /**
  * Encrypts the attachments in `values` again under new ids, because a blob has

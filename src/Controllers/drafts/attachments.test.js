@@ -1,14 +1,17 @@
 /** @jest-environment node */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createFakePickedFile } from '../../../dev/fakes/createFakePickedFile';
 import { registerPhoneFixture } from '../../../dev/testing/phoneFixture';
 import { createPhoto } from '../../../dev/testing/testPhone';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { MAX_ATTACHMENT_COUNT, MAX_PHOTO_BYTES } from '../../Core/limits';
 import { selectInterruptedDraftId } from '../../Redux/selectors';
+import { listAttachmentRows } from '../../Storage/attachmentStorage';
 import { loadAttachmentBytes } from '../blobs';
 import {
   capturePhotos,
   closeDraft,
+  deleteOutboxItem,
   openDraft,
   submitDraft,
   updateDraft,
@@ -111,5 +114,70 @@ describe('photos', () => {
     expect([...phone.disk.files.keys()]).toEqual([
       expect.stringContaining(kept.blobId),
     ]);
+  });
+});
+
+describe('a draft that is left while its second photo is being encrypted', () => {
+  const setUpCapture = async () => {
+    const { phone, form } = await setUp();
+    const id = await phone.fillDraft(form.id);
+    const { values } = await phone.dispatch(openDraft(id));
+    const photos = ['a', 'b'].map(createPhoto).map(createPickedPhoto);
+    const { readBytes } = photos[1];
+    const readStarted = new Promise(resolveStart => {
+      photos[1].readBytes = (...range) =>
+        new Promise(resolve =>
+          resolveStart(() => resolve(readBytes(...range))),
+        );
+    });
+    phone.controls.photoPickerResults.push(photos);
+    const captured = phone
+      .dispatch(capturePhotos(id, CAPTURE))
+      .then(({ attachments }) =>
+        phone.dispatch(
+          updateDraft(id, { values: { ...values, photos: attachments } }),
+        ),
+      );
+    const finishRead = await readStarted;
+    const finishCapture = async () => {
+      await sleep(100);
+      finishRead();
+      await captured;
+    };
+    return { phone, id, finishCapture };
+  };
+
+  test('keeps both photos', async () => {
+    const { phone, id, finishCapture } = await setUpCapture();
+
+    await Promise.all([phone.dispatch(closeDraft(id)), finishCapture()]);
+
+    const { values } = await reopenAfterKill(phone, id);
+    const actual = await Promise.all(
+      values.photos.map(photo => phone.dispatch(loadAttachmentBytes(photo))),
+    );
+    expect(actual).toEqual(['a', 'b'].map(createPhoto));
+  });
+
+  test('has both photos when it is opened again at once', async () => {
+    const { phone, id, finishCapture } = await setUpCapture();
+
+    const [, reopened] = await Promise.all([
+      phone.dispatch(closeDraft(id)),
+      phone.dispatch(openDraft(id)),
+      finishCapture(),
+    ]);
+
+    expect(reopened.values.photos).toHaveLength(2);
+    expect(reopened.pendingCapture).toBeNull();
+  });
+
+  test('leaves no attachment if it is deleted', async () => {
+    const { phone, id, finishCapture } = await setUpCapture();
+
+    await Promise.all([phone.dispatch(deleteOutboxItem(id)), finishCapture()]);
+
+    expect(await listAttachmentRows(phone.services.database, id)).toEqual([]);
+    expect(phone.disk.files.size).toBe(0);
   });
 });

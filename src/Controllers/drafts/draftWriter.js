@@ -29,6 +29,7 @@ const SAVE_DELAY_MS = 300;
  *   and orphanedValues. It is replaced on each change, never mutated.
  * @property {?object} savedContent The content that needs no further write.
  * @property {boolean} isStored False until the first change.
+ * @property {Set<Promise>} activeCaptures Photo captures that have not ended.
  * @property {boolean} isOpen
  * @property {boolean} isFinished Submitted or deleted, so it takes no changes.
  */
@@ -37,6 +38,7 @@ const SAVE_DELAY_MS = 300;
 export const registerDraft = (drafts, properties) => {
   const draft = {
     savedContent: properties.content,
+    activeCaptures: new Set(),
     isOpen: false,
     isFinished: false,
     timer: null,

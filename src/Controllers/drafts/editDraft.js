@@ -5,6 +5,7 @@ import { listAttachmentRows } from '../../Storage/attachmentStorage';
 import { readRetainedSchema } from '../../Storage/outboxStorage';
 import { decryptSupportedSchema } from '../outbox/loadOwnSubmission';
 import { deleteItems, requireOutboxRow } from '../outbox/outboxItems';
+import { waitForCaptures } from './attachments';
 import {
   changeDraftContent,
   decryptDraftContent,
@@ -58,6 +59,7 @@ export const readStoredDraft =
 export const openDraft =
   id =>
   async (dispatch, getState, { services: { drafts, sessionSignal } }) => {
+    await waitForCaptures(drafts.get(id));
     if (!drafts.has(id)) {
       const properties = await dispatch(readStoredDraft(id));
       throwIfAborted(sessionSignal);
@@ -116,6 +118,7 @@ export const closeDraft =
       return;
     }
     draft.isOpen = false;
+    await waitForCaptures(draft);
     await dispatch(flushDraft(draft));
     await enqueueWrite(draft, async () => {
       const { content } = draft;
@@ -153,5 +156,6 @@ export const deleteOutboxItem =
         dispatch(finishDraft(draft));
       }
     };
+    await waitForCaptures(draft);
     await (draft ? enqueueWrite(draft, deleteItem) : deleteItem());
   };
