@@ -87,15 +87,6 @@ const DELETE_UNUSED_SCHEMAS = [
 export const listOutboxRows = async database =>
   (await database.execute(buildSelect(LIST_COLUMNS))).rows;
 
-/** Resolves to the ids of the items that were sent before `sentBefore`. */
-export const listSentIds = async (database, sentBefore) => {
-  const { rows } = await database.execute(
-    "SELECT id FROM outbox_items WHERE state = 'sent' AND sent_at < ?",
-    [sentBefore],
-  );
-  return rows.map(row => row.id);
-};
-
 /**
  * Resolves to one whole item, or null.
  *

@@ -5,6 +5,7 @@ import {
   outboxItemsRemoved,
   outboxLoaded,
 } from '../../Redux/outboxSlice';
+import { selectStoredOutboxItems } from '../../Redux/selectors';
 import {
   deleteAttachmentFiles,
   deleteOrphanedAttachmentFiles,
@@ -13,7 +14,6 @@ import {
 import {
   deleteOutboxRows,
   listOutboxRows,
-  listSentIds,
   readOutboxRow,
   updateOutboxRows,
 } from '../../Storage/outboxStorage';
@@ -111,9 +111,12 @@ export const deleteItems =
 
 /** Deletes the items that were sent before `sentBefore`, by default all. */
 export const deleteSentItems =
-  (sentBefore = Number.MAX_SAFE_INTEGER) =>
-  async (dispatch, getState, { services: { database } }) => {
-    const ids = await listSentIds(database, sentBefore);
+  (sentBefore = Infinity) =>
+  async (dispatch, getState) => {
+    // On a full disk, the row of an item that was queued again still says sent.
+    const ids = selectStoredOutboxItems(getState())
+      .filter(item => item.state === 'sent' && item.sentAt < sentBefore)
+      .map(({ id }) => id);
     if (ids.length > 0) {
       await dispatch(deleteItems(ids));
     }
