@@ -32,9 +32,12 @@ export const openAccountDatabase = async (sqlite, accountId) => {
   return database;
 };
 
-/** Deletes the database of one account. It must be closed. */
-export const deleteAccountDatabase = (sqlite, accountId) =>
-  sqlite.deleteDatabase(getDatabaseName(accountId));
-
 /** Returns the relative path of the directory with one account's files. */
 export const getUserDirectory = accountId => `data/users/${accountId}`;
+
+/** Deletes one account's database, which must be closed, its files and the cache. */
+export const deleteAccountData = async ({ files, sqlite }, accountId) => {
+  await sqlite.deleteDatabase(getDatabaseName(accountId));
+  await files.remove(getUserDirectory(accountId));
+  await files.clearCache();
+};

@@ -6,6 +6,7 @@ import { refreshDocuments } from '../documents/lifecycle';
 import { saveOpenDrafts } from '../drafts/draftWriter';
 import { processOutbox, sendOutboxNow } from '../outbox/scheduler';
 import { syncNow } from '../sync';
+import { closeSessionIfKeyDeleted } from './endSession';
 
 const createSessionNotifications = (dispatch, platform, services) =>
   createNotificationClient({
@@ -50,6 +51,7 @@ const handleAppStateChange =
   isActive =>
   (dispatch, getState, { platform, services }) => {
     if (isActive) {
+      dispatch(runInBackground(closeSessionIfKeyDeleted()));
       services.notifications.connect();
       dispatch(syncNow());
       dispatch(processOutbox());

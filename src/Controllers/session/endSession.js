@@ -1,8 +1,11 @@
 import { createApiClient } from '../../API/createApiClient';
 import { selectServerUrl } from '../../Redux/selectors';
 import { sessionEnded } from '../../Redux/sessionSlice';
-import { deleteCredentials } from '../../Storage/credentialStorage';
-import { deleteAccountDatabase } from '../../Storage/database';
+import {
+  deleteCredentials,
+  readStoredKey,
+} from '../../Storage/credentialStorage';
+import { deleteAccountData } from '../../Storage/database';
 import { clearRecords } from '../../Storage/recordStorage';
 import { runInBackground } from '../background';
 import { createServices } from '../createServices';
@@ -27,6 +30,20 @@ export const closeSession = reason => async (dispatch, getState) => {
   dispatch(sessionEnded({ serverUrl, reason }));
   await stopped;
 };
+
+/** Ends the session of a portal tab if another tab has deleted the key that they share. */
+export const closeSessionIfKeyDeleted =
+  () =>
+  async (dispatch, getState, { platform, services }) => {
+    const { accountId, cipher, sessionSignal } = services;
+    if (platform.kind !== 'portal' || !cipher) {
+      return;
+    }
+    const storedKey = await readStoredKey(platform.secureStorage, accountId);
+    if (!storedKey && !sessionSignal.aborted) {
+      await dispatch(closeSession());
+    }
+  };
 
 const deleteCache =
   () =>
@@ -85,8 +102,6 @@ export const signOut =
     await deleteCredentials(platform.secureStorage, accountId);
     dispatch(runInBackground(requestSessionDeletion(platform, session)));
     if (userDirectory && cipher) {
-      await deleteAccountDatabase(platform.sqlite, accountId);
-      await platform.files.remove(userDirectory);
-      await platform.files.clearCache();
+      await deleteAccountData(platform, accountId);
     }
   };

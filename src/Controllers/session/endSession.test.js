@@ -4,7 +4,7 @@ import {
   readStoredPhotos,
   readStoredSubmissions,
 } from '../../../dev/testing/readStoredSubmissions';
-import { createPhoto } from '../../../dev/testing/testPhone';
+import { createPhoto, TEST_SCHEMA } from '../../../dev/testing/testPhone';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import {
   selectForms,
@@ -15,7 +15,8 @@ import {
 } from '../../Redux/selectors';
 import { readRecords } from '../../Storage/recordStorage';
 import { openDraft } from '../drafts';
-import { signIn, signOut } from '.';
+import { syncNow } from '../sync';
+import { signIn, signOut, unlock } from '.';
 
 const setUp = registerPhoneFixture();
 
@@ -94,7 +95,92 @@ describe.each([
   });
 });
 
+/** Delays the next call of `object[method]` until the returned `release` is called. */
+const holdNextCall = (object, method) => {
+  const original = object[method].bind(object);
+  return new Promise(resolveCall => {
+    jest
+      .spyOn(object, method)
+      .mockImplementationOnce(
+        (...parameters) =>
+          new Promise(resolve =>
+            resolveCall(() => resolve(original(...parameters))),
+          ),
+      );
+  });
+};
+
+test('a sync page that is being decrypted at a revocation is not stored', async () => {
+  const context = await setUp();
+  const { phone, tenant, group, member } = context;
+  await tenant.publishForm({
+    name: 'Second form',
+    schema: TEST_SCHEMA,
+    groupId: group.id,
+  });
+  const decryption = holdNextCall(phone.services.cipher, 'decryptRecord');
+  const keyDeletion = holdNextCall(phone.platform.secureStorage, 'removeItem');
+  const synced = phone.dispatch(syncNow());
+  const finishDecryption = await decryption;
+  await revokeDevice(context);
+  await phone.services.api.sync.getChanges().catch(() => {});
+  const finishKeyDeletion = await keyDeletion;
+
+  finishDecryption();
+  await synced;
+  finishKeyDeletion();
+  await waitForStatus(phone, 'signedOut');
+  await phone.signIn(member);
+
+  expect(phone.select(selectForms)).toHaveLength(2);
+});
+
 describe('sign-out', () => {
+  test('during an unlock it leaves no key, and the app starts again', async () => {
+    const { member, startPhone } = await setUp();
+    const phone = await startPhone();
+    await phone.dispatch(signIn(member));
+    const keyWrite = holdNextCall(phone.platform.secureStorage, 'setItem');
+    const unlocked = phone.dispatch(unlock(member)).catch(() => {});
+    const finishKeyWrite = await keyWrite;
+
+    await phone.dispatch(signOut());
+    finishKeyWrite();
+    await unlocked;
+    await phone.restart();
+
+    expect(phone.select(selectSessionStatus)).toBe('signedOut');
+    expect(readKeychainText(phone)).toBe('');
+  });
+
+  test.each([
+    [
+      'is shown again while offline',
+      tab => {
+        tab.setOnline(false);
+        tab.controls.setActive(false);
+        tab.controls.setActive(true);
+      },
+    ],
+    [
+      'fails to sync',
+      tab => waitUntil(async () => !(await tab.dispatch(syncNow()))),
+    ],
+  ])('it locks another portal tab once that %s', async (_, useTab) => {
+    const { member, startPhone } = await setUp();
+    const firstTab = await startPhone(member, { kind: 'portal' });
+    const { disk } = firstTab;
+    const secondTab = await startPhone(null, { kind: 'portal', disk });
+    await secondTab.dispatch(syncNow());
+    await firstTab.dispatch(signOut());
+
+    await useTab(secondTab);
+
+    await waitUntil(() => !secondTab.services.cipher, 3000);
+    expect(secondTab.select(selectSessionStatus)).toBe('signedOut');
+    expect(secondTab.select(selectForms)).toEqual([]);
+  });
+
   test('counts unsent items, then wipes key and data while offline', async () => {
     const { phone, form } = await setUp();
     phone.setOnline(false);

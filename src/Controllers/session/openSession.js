@@ -11,7 +11,7 @@ import {
 } from '../../Storage/credentialStorage';
 import { getUserDirectory, openAccountDatabase } from '../../Storage/database';
 import { runInBackground } from '../background';
-import { endRevokedSession } from './endSession';
+import { closeSessionIfKeyDeleted, endRevokedSession } from './endSession';
 import { unlock } from './unlock';
 import { updateSession } from './updateSession';
 
@@ -25,6 +25,7 @@ const handleApiError =
     }
     if (error.code === 'session_expired') {
       dispatch(sessionExpired());
+      dispatch(runInBackground(closeSessionIfKeyDeleted()));
     } else if (error.code === 'session_revoked') {
       dispatch(runInBackground(endRevokedSession()));
     } else if (error.code === 'trial_ended') {

@@ -1,4 +1,5 @@
 /** @jest-environment node */
+import { createFakeClock } from '../../../dev/fakes/createFakeClock';
 import { registerPhoneFixture } from '../../../dev/testing/phoneFixture';
 import { readStoredSubmissions } from '../../../dev/testing/readStoredSubmissions';
 import { createResponse } from '../../../dev/testing/testPhone';
@@ -220,6 +221,21 @@ describe('expired token', () => {
     phone.interceptRequests(() => createResponse(401, '<h1>Hotel Wi-Fi</h1>'));
     await phone.dispatch(syncNow());
     expect(phone.select(selectIsSessionExpired)).toBe(false);
+  });
+
+  test('a token is renewed after the clock was set back', async () => {
+    const { phone, startPhone } = await setUp();
+    await phone.stop();
+    const clock = createFakeClock(Date.now() - 60 * DAY_MS);
+
+    const restarted = await startPhone(null, { clock, disk: phone.disk });
+    await restarted.dispatch(syncNow());
+
+    await waitUntil(
+      () => restarted.services.session.renewAt <= clock.now() + DAY_MS,
+      3000,
+    );
+    expect(restarted.requests).toContain('POST /auth/renew');
   });
 
   test('a token in use is renewed after a day', async () => {

@@ -2,8 +2,14 @@ import { createForeignResponseError } from '../../API/parseResponse';
 import { generateKeySalt, importTenantKey } from '../../Core/crypto';
 import { throwIfAborted } from '../../Core/errors';
 import { sessionRenewed } from '../../Redux/sessionSlice';
-import { saveSession } from '../../Storage/credentialStorage';
+import {
+  deleteStoredKey,
+  readStoredKey,
+  saveSession,
+} from '../../Storage/credentialStorage';
+import { deleteAccountData } from '../../Storage/database';
 import { saveOpenDrafts } from '../drafts/draftWriter';
+import { copyOutbox } from '../outbox/copyOutbox';
 import { resumeConnection } from './backgroundWork';
 import { closeSession } from './endSession';
 import { openSession } from './openSession';
@@ -69,6 +75,32 @@ export const signIn =
     await dispatch(beginSession(serverUrl, apiSession));
   };
 
+/**
+ * Continues as the user that now has the session's e-mail address: a server
+ * restore lost the previous one. Within one tenant, the key and the outbox move
+ * along. The previous store is deleted last, so that a failure loses nothing.
+ */
+const replaceLostUser =
+  apiSession =>
+  async (dispatch, getState, { platform, services }) => {
+    const { secureStorage } = platform;
+    const { accountId, database, session } = services;
+    const isSameTenant = apiSession.tenant.id === session.tenant.id;
+    const isOutboxMoved = isSameTenant && Boolean(database);
+    const storedKey = isSameTenant
+      ? await readStoredKey(secureStorage, accountId)
+      : null;
+    if (isOutboxMoved) {
+      await dispatch(saveOpenDrafts());
+      await dispatch(copyOutbox(apiSession.user.id));
+    }
+    await dispatch(beginSession(session.serverUrl, apiSession, storedKey));
+    await deleteStoredKey(secureStorage, accountId);
+    if (isOutboxMoved) {
+      await deleteAccountData(platform, accountId);
+    }
+  };
+
 /** Replaces an expired token. The key and the data stay open. */
 export const renewSession =
   ({ password, locale }) =>
@@ -82,9 +114,8 @@ export const renewSession =
     };
     const apiSession = await requestSession(api, platform.config, credentials);
     throwIfAborted(sessionSignal);
-    // The address can name a new account after a server restore.
     if (apiSession.user.id !== session.user.id) {
-      await dispatch(beginSession(session.serverUrl, apiSession));
+      await dispatch(replaceLostUser(apiSession));
       return;
     }
     await dispatch(updateSession(readApiSession(platform.clock, apiSession)));

@@ -1,7 +1,10 @@
 import { importTenantKey, normalizeTenantKey } from '../../Core/crypto';
 import { AppError, throwIfAborted } from '../../Core/errors';
 import { sessionUnlocked } from '../../Redux/sessionSlice';
-import { saveStoredKey } from '../../Storage/credentialStorage';
+import {
+  deleteStoredKey,
+  saveStoredKey,
+} from '../../Storage/credentialStorage';
 import { loadOutbox } from '../outbox/outboxItems';
 import { loadStoredForms } from '../sync/loadStoredRecords';
 import { startBackgroundWork } from './backgroundWork';
@@ -40,6 +43,11 @@ export const unlock =
         key,
         isRemembered,
       });
+      if (sessionSignal.aborted) {
+        // The sign-out may have deleted the key before it was written.
+        await deleteStoredKey(platform.secureStorage, accountId);
+        throw new AppError('cancelled');
+      }
       await dispatch(updateSession({ isRemembered }));
       if (database) {
         await dispatch(loadStoredForms());

@@ -37,7 +37,9 @@ export const renewTokenIfDue =
   () =>
   async (dispatch, getState, { platform: { clock }, services }) => {
     const { api, session, sessionSignal } = services;
-    if (clock.now() >= session.renewAt) {
+    const remainingMs = session.renewAt - clock.now();
+    // More than the maximum means that the device's clock was set back.
+    if (remainingMs <= 0 || remainingMs > MAX_RENEWAL_INTERVAL_MS) {
       const apiSession = await api.auth.renewSession();
       throwIfAborted(sessionSignal);
       await dispatch(updateSession(readApiSession(clock, apiSession)));

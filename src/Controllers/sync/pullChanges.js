@@ -29,7 +29,7 @@ const getNextSyncState = (previous, page, startedAt) => {
 
 /** Stores a page with its position, and adds its changes to `update`. */
 const applyPage = async (platform, services, page, update) => {
-  const { cipher, database, sync } = services;
+  const { cipher, database, sessionSignal, sync } = services;
   const records = mapRecordTypes(type => page[`${type}s`]);
   const removedIds = mapRecordTypes(type =>
     page.revoked
@@ -46,6 +46,8 @@ const applyPage = async (platform, services, page, update) => {
     );
   }
 
+  // A position that is stored after a revocation would skip the deleted records.
+  throwIfAborted(sessionSignal);
   const { isReset } = page;
   const syncState = getNextSyncState(sync.state, page, update.startedAt);
   if (database) {

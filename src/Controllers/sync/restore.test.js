@@ -17,13 +17,20 @@ import {
   startTestPhone,
   TEST_SCHEMA,
 } from '../../../dev/testing/testPhone';
-import { selectForms } from '../../Redux/selectors';
-import { correctSubmission, openDraft, submitDraft } from '../drafts';
+import { selectForms, selectUnsentCount } from '../../Redux/selectors';
+import {
+  closeDraft,
+  correctSubmission,
+  openDraft,
+  submitDraft,
+} from '../drafts';
 import { loadFormForEditing, publishForm } from '../forms';
 import { sendOutboxNow } from '../outbox';
+import { renewSession, signOut } from '../session';
 import { syncNow } from '.';
 
 const runCommand = promisify(execFile);
+const DAY_MS = 24 * 60 * 60 * 1000;
 const PHOTO = createPhoto('boiler');
 
 let cleanUpFunctions;
@@ -196,3 +203,82 @@ test.each([
     expect(await readStoredPhotos(tenant.app, stored)).toEqual([PHOTO]);
   },
 );
+
+test('a lost submission is not deleted as old while the disk is full', async () => {
+  const { server, phone, tenant, sendForm, syncAndSend } = await setUp();
+  const restoreServer = await backUpServer(server);
+  const id = await sendForm({ photos: [PHOTO] });
+  await restoreServer();
+  phone.controls.setActive(false);
+  await phone.clock.advance(31 * DAY_MS);
+  // The disk fills up after the sync page has been stored.
+  phone.store.subscribe(() =>
+    phone.controls.setStorageFull(
+      ['queued', 'sending'].includes(phone.getItem(id)?.state),
+    ),
+  );
+
+  await syncAndSend();
+
+  expect(await readStoredSubmissions(tenant.app)).toMatchObject([{ id }]);
+});
+
+describe('a user that the backup lacks, and who is invited again', () => {
+  const setUpInvitedAgain = async () => {
+    const context = await setUp();
+    const { server, phone, tenant, group, form, sendForm } = context;
+    const restoreServer = await backUpServer(server);
+    const groupIds = [group.id];
+    const lostMember = await tenant.createMember({ groupIds });
+    await phone.dispatch(signOut());
+    await phone.signIn(lostMember);
+    const sentId = await sendForm({ photos: [PHOTO] });
+    const draftId = await phone.fillDraft(form.id, { photos: [PHOTO] });
+    await phone.dispatch(closeDraft(draftId));
+    await restoreServer();
+    await phone.clock.advance(1);
+    const queuedId = await phone.submitForm(form.id, { photos: [PHOTO] });
+    const member = await tenant.createMember({
+      email: lostMember.email,
+      groupIds,
+    });
+    return { ...context, member, sentId, queuedId, draftId };
+  };
+
+  test('keeps the draft and sends the submissions', async () => {
+    const { phone, tenant, member, sentId, queuedId, draftId, syncAndSend } =
+      await setUpInvitedAgain();
+
+    await phone.dispatch(renewSession(member));
+    await syncAndSend();
+
+    const stored = await readStoredSubmissions(tenant.app);
+    expect(stored.map(({ id }) => id).sort()).toEqual(
+      [sentId, queuedId].sort(),
+    );
+    for (const submission of stored) {
+      expect(submission.userId).toBe(member.id);
+      expect(await readStoredPhotos(tenant.app, submission)).toEqual([PHOTO]);
+    }
+    const { values } = await phone.dispatch(openDraft(draftId));
+    expect(await readStoredPhotos(phone, { payload: { values } })).toEqual([
+      PHOTO,
+    ]);
+  });
+
+  test('loses nothing to a full disk, and nothing stays after sign-out', async () => {
+    const { phone, member } = await setUpInvitedAgain();
+    phone.controls.setStorageFull(true);
+    await expect(phone.dispatch(renewSession(member))).rejects.toMatchObject({
+      code: 'storage_full',
+    });
+    expect(phone.select(selectUnsentCount)).toBe(2);
+    phone.controls.setStorageFull(false);
+
+    await phone.dispatch(renewSession(member));
+    await phone.dispatch(signOut());
+
+    const { secureItems, databases, files } = phone.disk;
+    expect([secureItems.size, databases.size, files.size]).toEqual([0, 0, 0]);
+  });
+});
