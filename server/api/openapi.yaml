@@ -537,7 +537,8 @@ paths:
     put:
       operationId: saveFormDraft
       tags: [forms]
-      summary: Save the name and the unpublished schema. Needs form manage.
+      summary: Save the unpublished name and schema. Needs form manage.
+      description: A form that has a version keeps its name until the next one is published.
       requestBody:
         required: true
         content:
@@ -1625,9 +1626,10 @@ components:
         formVersions: { type: array, items: { $ref: '#/components/schemas/FormVersion' } }
     FormDraft:
       type: object
-      required: [form, draftSchema, latestVersion]
+      required: [form, draftName, draftSchema, latestVersion]
       properties:
         form: { $ref: '#/components/schemas/Form' }
+        draftName: { type: string, nullable: true, description: 'Associated data form:<id>. Null whenever draftSchema is.' }
         draftSchema: { type: string, nullable: true, description: 'Associated data formDraft:<id>. Null when nothing was saved since the last publish.' }
         latestVersion: { allOf: [{ $ref: '#/components/schemas/FormVersion' }], nullable: true }
     PublishedForm:

@@ -15,7 +15,7 @@ import (
 	"sealsheet/server/internal/record"
 )
 
-// GetDraft returns what the editor opens: the form, its unpublished schema and its latest version.
+// GetDraft returns what the editor opens: the form, its unpublished name and schema, and its latest version.
 func (service Service) GetDraft(ctx context.Context, actor access.Actor, formID uuid.UUID) (api.FormDraft, error) {
 	var draft api.FormDraft
 	err := service.DB.InSnapshot(ctx, func(tx *database.Tx) error {
@@ -25,11 +25,11 @@ func (service Service) GetDraft(ctx context.Context, actor access.Actor, formID 
 		}
 		draft.Form = record.ToForm(row)
 		if row.HasDraft {
-			schema, err := tx.GetFormDraft(ctx, dbgen.GetFormDraftParams{TenantID: actor.TenantID, FormID: formID})
+			stored, err := tx.GetFormDraft(ctx, dbgen.GetFormDraftParams{TenantID: actor.TenantID, FormID: formID})
 			if err != nil {
 				return err
 			}
-			draft.DraftSchema = &schema
+			draft.DraftName, draft.DraftSchema = &stored.Name, &stored.Schema
 		}
 		if row.Version == 0 {
 			return nil
@@ -41,7 +41,7 @@ func (service Service) GetDraft(ctx context.Context, actor access.Actor, formID 
 	return draft, err
 }
 
-// SaveDraft stores the name and the unpublished schema, and leaves the published versions alone.
+// SaveDraft stores the unpublished name and schema. A form that has a version keeps its name.
 func (service Service) SaveDraft(ctx context.Context, actor access.Actor, formID uuid.UUID, request api.SaveFormDraftRequest) (api.Form, error) {
 	if err := cmp.Or(envelope.Validate("name", request.Name), envelope.Validate("draftSchema", request.DraftSchema)); err != nil {
 		return api.Form{}, err
@@ -54,10 +54,13 @@ func (service Service) SaveDraft(ctx context.Context, actor access.Actor, formID
 		if err := record.RequireRevision(formID, row.Revision, request.Revision); err != nil {
 			return api.Form{}, err
 		}
-		if err := tx.UpsertFormDraft(ctx, dbgen.UpsertFormDraftParams{TenantID: tx.TenantID, FormID: formID, Schema: request.DraftSchema}); err != nil {
+		if err := tx.UpsertFormDraft(ctx, dbgen.UpsertFormDraftParams{TenantID: tx.TenantID, FormID: formID, Name: request.Name, Schema: request.DraftSchema}); err != nil {
 			return api.Form{}, err
 		}
-		row.Name, row.HasDraft = request.Name, true
+		if row.Version == 0 {
+			row.Name = request.Name
+		}
+		row.HasDraft = true
 		return saveForm(ctx, tx, row)
 	})
 }

@@ -41,7 +41,7 @@ func (service Service) CreateForm(ctx context.Context, actor access.Actor, reque
 		if err != nil {
 			return api.Form{}, err
 		}
-		if err := tx.UpsertFormDraft(ctx, dbgen.UpsertFormDraftParams{TenantID: tx.TenantID, FormID: row.ID, Schema: request.DraftSchema}); err != nil {
+		if err := tx.UpsertFormDraft(ctx, dbgen.UpsertFormDraftParams{TenantID: tx.TenantID, FormID: row.ID, Name: request.Name, Schema: request.DraftSchema}); err != nil {
 			return api.Form{}, err
 		}
 		if err := tx.RefreshTargetAccess(ctx, row.ID); err != nil {

@@ -82,7 +82,7 @@ func TestADraftLeavesTheLiveVersionAlone(t *testing.T) {
 	form := recordtest.Update[api.Form](t, admin, buildPath(published.Form, "/draft"), request)
 
 	assert.Equal(t, api.FormStatusPublished, form.Status)
-	expected := api.FormDraft{Form: form, DraftSchema: &request.DraftSchema, LatestVersion: &published.FormVersion}
+	expected := api.FormDraft{Form: form, DraftName: &request.Name, DraftSchema: &request.DraftSchema, LatestVersion: &published.FormVersion}
 	assert.Equal(t, expected, recordtest.Get[api.FormDraft](t, admin, buildPath(form, "/draft")))
 }
 
@@ -155,4 +155,26 @@ func TestASubmitterKeepsOnlyTheSubmittedVersion(t *testing.T) {
 
 	member.Send(t, http.MethodGet, buildPath(form, "/versions/1"), nil).RequireStatus(t, http.StatusOK)
 	member.Send(t, http.MethodGet, buildPath(form, "/versions/2"), nil).RequireError(t, apperror.CodeNotFound)
+}
+
+func TestADraftDoesNotRenameAPublishedForm(t *testing.T) {
+	admin := setUp(t).Admin
+	form := recordtest.CreatePublishedForm(t, admin)
+	request := newDraftRequest(form)
+	request.Name = apitest.NewEnvelope()
+
+	actual := recordtest.Update[api.Form](t, admin, buildPath(form, "/draft"), request)
+
+	assert.Equal(t, form.Name, actual.Name)
+}
+
+func TestADraftRenamesAFormWithoutAVersion(t *testing.T) {
+	admin := setUp(t).Admin
+	form := recordtest.CreateDraftForm(t, admin)
+	request := newDraftRequest(form)
+	request.Name = apitest.NewEnvelope()
+
+	actual := recordtest.Update[api.Form](t, admin, buildPath(form, "/draft"), request)
+
+	assert.Equal(t, request.Name, actual.Name)
 }

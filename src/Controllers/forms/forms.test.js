@@ -46,6 +46,17 @@ test('a saved draft leaves the live version alone', async () => {
   });
 });
 
+test('a saved name reaches the editor but not the live form', async () => {
+  const form = await tenant.publishForm({ name, schema });
+
+  const liveForm = await dispatch(
+    saveFormDraft({ form, name: 'Visit report', schema }),
+  );
+
+  const { form: editedForm } = await dispatch(loadFormForEditing(form.id));
+  expect([liveForm.name, editedForm.name]).toEqual([name, 'Visit report']);
+});
+
 test('publishing adds a version and keeps the previous one', async () => {
   const form = await tenant.publishForm({ name, schema });
 

@@ -10,6 +10,9 @@ import { removeRecords, storeRecord } from '../records';
 const encryptName = (cipher, formId, name) =>
   cipher.encryptRecord(getRecordAssociatedData('form', formId), name);
 
+const decryptName = (cipher, formId, envelope) =>
+  cipher.decryptRecord(getRecordAssociatedData('form', formId), envelope);
+
 const encryptDraft = async (cipher, formId, { name, schema }) => ({
   name: await encryptName(cipher, formId, name),
   draftSchema: await cipher.encryptRecord(
@@ -45,16 +48,16 @@ export const createForm =
 
 /**
  * Resolves to `{ form, schema, publishedSchema }`. `schema` is the unpublished
- * schema if there is one; `publishedSchema` is null before the first version.
+ * schema and `form.name` the unpublished name, if a draft exists;
+ * `publishedSchema` is null before the first version.
  * @param {string} formId
  */
 export const loadFormForEditing =
   formId =>
   async (dispatch, getState, { services }) => {
     const { api, cipher } = services;
-    const { form, draftSchema, latestVersion } = await api.forms.getFormDraft(
-      formId,
-    );
+    const { form, draftName, draftSchema, latestVersion } =
+      await api.forms.getFormDraft(formId);
     const publishedSchema =
       latestVersion &&
       (await decryptSchema(
@@ -69,15 +72,15 @@ export const loadFormForEditing =
           draftSchema,
         )
       : publishedSchema;
-    return {
-      form: await dispatch(storeRecord('form', form)),
-      schema,
-      publishedSchema,
-    };
+    const storedForm = await dispatch(storeRecord('form', form));
+    const name = draftName
+      ? await decryptName(cipher, formId, draftName)
+      : storedForm.name;
+    return { form: { ...storedForm, name }, schema, publishedSchema };
   };
 
 /**
- * Saves the name and the unpublished schema, and resolves to the form. Throws
+ * Saves the unpublished name and schema, and resolves to the form. Throws
  * `revision_conflict` if the form has changed since `form` was read.
  * @param {{ form: import('../../API/generated/data-contracts').Form, name: string, schema: object }} content
  */

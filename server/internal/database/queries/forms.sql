@@ -20,11 +20,11 @@ RETURNING *;
 DELETE FROM forms WHERE tenant_id = @tenant_id AND id = @id;
 
 -- name: GetFormDraft :one
-SELECT schema FROM form_drafts WHERE tenant_id = @tenant_id AND form_id = @form_id;
+SELECT name, schema FROM form_drafts WHERE tenant_id = @tenant_id AND form_id = @form_id;
 
 -- name: UpsertFormDraft :exec
-INSERT INTO form_drafts (tenant_id, form_id, schema) VALUES (@tenant_id, @form_id, @schema)
-ON CONFLICT (tenant_id, form_id) DO UPDATE SET schema = excluded.schema;
+INSERT INTO form_drafts (tenant_id, form_id, name, schema) VALUES (@tenant_id, @form_id, @name, @schema)
+ON CONFLICT (tenant_id, form_id) DO UPDATE SET name = excluded.name, schema = excluded.schema;
 
 -- name: DeleteFormDraft :exec
 DELETE FROM form_drafts WHERE tenant_id = @tenant_id AND form_id = @form_id;
