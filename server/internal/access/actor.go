@@ -28,6 +28,11 @@ func CanManageDevices(actor Actor, userID uuid.UUID) bool {
 	return actor.Role == api.RoleAdmin || actor.UserID == userID
 }
 
+// CanViewTeam reports whether actor may see the counts of users, invitations, groups and permissions.
+func CanViewTeam(actor Actor) bool {
+	return actor.Role == api.RoleAdmin
+}
+
 // RequireActiveAdmin allows only an admin whose tenant may still be edited.
 func RequireActiveAdmin(actor Actor) error {
 	if err := RequireAdmin(actor); err != nil {

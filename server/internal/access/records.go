@@ -46,12 +46,18 @@ func RequireFormVersionRead(ctx context.Context, queries *dbgen.Queries, actor A
 	return viewErr
 }
 
-// RequireBlobRead fails unless the actor may read the record that owns a blob.
-func RequireBlobRead(ctx context.Context, queries *dbgen.Queries, actor Actor, ownerType string, ownerID uuid.UUID) error {
-	if ownerType == OwnerTypeSubmission {
-		return RequireSubmissionRead(ctx, queries, actor, ownerID)
+// RequireBlobRead fails unless the actor may read the record that owns blob. Only its uploader may
+// read a blob that has no owner yet.
+func RequireBlobRead(ctx context.Context, queries *dbgen.Queries, actor Actor, blob dbgen.GetBlobRow) error {
+	switch {
+	case blob.OwnerID == nil && blob.UploaderID == actor.UserID:
+		return nil
+	case blob.OwnerID == nil:
+		return NewNotFoundError()
+	case *blob.OwnerType == OwnerTypeSubmission:
+		return RequireSubmissionRead(ctx, queries, actor, *blob.OwnerID)
 	}
-	file, err := queries.GetFile(ctx, dbgen.GetFileParams{TenantID: actor.TenantID, ID: ownerID})
+	file, err := queries.GetFile(ctx, dbgen.GetFileParams{TenantID: actor.TenantID, ID: *blob.OwnerID})
 	if err != nil {
 		return ConvertNoRows(err)
 	}

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
+	"sealsheet/server/internal/database"
 	"sealsheet/server/internal/database/dbgen"
 )
 
@@ -31,24 +32,42 @@ func (s *Service) RegisterWorkers(workers *river.Workers) {
 }
 
 // DeleteUnownedBlobs deletes the blobs of deleted records, those that have had no owner for seven
-// days, and abandoned temporary files. Rows go before files, so no row ever lacks its file.
+// days, and abandoned temporary files. A blob is first released, so that no record can take it, and
+// loses its file before its row, so that the next run completes whatever a crash interrupts.
 func (s *Service) DeleteUnownedBlobs(ctx context.Context) error {
-	problems := []error{s.files.removeStaleParts(time.Now().Add(-temporaryFileRetention))}
+	problems := []error{
+		s.files.removeStaleParts(time.Now().Add(-temporaryFileRetention)),
+		s.db.ReleaseExpiredBlobs(ctx, time.Now().Add(-unownedRetention)),
+	}
 	for {
-		rows, err := s.db.DeleteUnownedBlobs(ctx, dbgen.DeleteUnownedBlobsParams{
-			Cutoff: time.Now().Add(-unownedRetention), RowLimit: cleanupBatchSize,
-		})
-		problems = append(problems, err)
+		hasMore, err := s.deleteReleasedBatch(ctx)
+		if err != nil || !hasMore {
+			return errors.Join(append(problems, err)...)
+		}
+	}
+}
+
+// deleteReleasedBatch keeps the row of each file that it fails to remove.
+func (s *Service) deleteReleasedBatch(ctx context.Context) (hasMore bool, err error) {
+	var fileErrors []error
+	err = s.db.InTransaction(ctx, func(tx *database.Tx) error {
+		rows, err := tx.LockReleasedBlobs(ctx, cleanupBatchSize)
+		if err != nil {
+			return err
+		}
+		hasMore = len(rows) == cleanupBatchSize
+		var params dbgen.DeleteBlobsParams
 		for _, row := range rows {
 			// RemoveAll accepts a missing file, as that of a blob whose first part never arrived.
 			if err := s.files.root.RemoveAll(getFilePath(row.TenantID, row.FileID)); err != nil {
-				problems = append(problems, err)
+				fileErrors = append(fileErrors, err)
+				continue
 			}
+			params.TenantIds, params.Ids = append(params.TenantIds, row.TenantID), append(params.Ids, row.ID)
 		}
-		if len(rows) < cleanupBatchSize {
-			return errors.Join(problems...)
-		}
-	}
+		return tx.DeleteBlobs(ctx, params)
+	})
+	return hasMore, errors.Join(append(fileErrors, err)...)
 }
 
 // DeleteTenantFiles deletes every file of a tenant whose rows have been deleted.

@@ -83,3 +83,26 @@ func TestCleanupRemovesOnlyAbandonedTemporaryFiles(t *testing.T) {
 
 	assert.Equal(t, []string{activePath}, server.ListBlobFiles(t))
 }
+
+func TestCleanupRetriesAFileThatItFailedToRemove(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	tenant := server.CreateTenant(t)
+	tenant.Admin.UploadBlob(t)
+	ageUnownedBlobs(t, server, 8)
+	service, err := blob.NewService(server.DB, server.Config.BlobDirectory)
+	require.NoError(t, err)
+	defer service.Close()
+	// The service refuses to follow a symbolic link out of its directory.
+	directory, movedDirectory := filepath.Join(server.Config.BlobDirectory, tenant.ID.String()), filepath.Join(t.TempDir(), "moved")
+	require.NoError(t, os.Rename(directory, movedDirectory))
+	require.NoError(t, os.Symlink(movedDirectory, directory))
+	require.Error(t, service.DeleteUnownedBlobs(t.Context()))
+	require.NoError(t, os.Remove(directory))
+	require.NoError(t, os.Rename(movedDirectory, directory))
+
+	require.NoError(t, service.DeleteUnownedBlobs(t.Context()))
+
+	assert.Empty(t, server.ListBlobFiles(t))
+	assert.Zero(t, getUsedBytes(t, server))
+}

@@ -38,21 +38,17 @@ func (s *Service) Close() error {
 	return s.files.root.Close()
 }
 
-// OpenBlob opens a complete blob, which the caller must close. Only its uploader may read a blob
-// that has no owner yet; afterwards the permissions of the owning record decide.
+// OpenBlob opens a complete blob, which the caller must close.
 func (s *Service) OpenBlob(ctx context.Context, actor access.Actor, blobID uuid.UUID) (*os.File, error) {
 	row, err := s.db.GetBlob(ctx, dbgen.GetBlobParams{TenantID: actor.TenantID, ID: blobID})
-	switch {
-	case err != nil:
+	if err != nil {
 		return nil, access.ConvertNoRows(err)
-	case row.IsReleased || row.ReceivedBytes < row.SizeBytes:
+	}
+	if row.IsReleased || row.ReceivedBytes < row.SizeBytes {
 		return nil, access.NewNotFoundError()
-	case row.OwnerID == nil && row.UploaderID != actor.UserID:
-		return nil, access.NewNotFoundError()
-	case row.OwnerID != nil:
-		if err := access.RequireBlobRead(ctx, s.db.Queries, actor, *row.OwnerType, *row.OwnerID); err != nil {
-			return nil, err
-		}
+	}
+	if err := access.RequireBlobRead(ctx, s.db.Queries, actor, row); err != nil {
+		return nil, err
 	}
 	file, err := s.files.root.Open(getFilePath(actor.TenantID, row.FileID))
 	if errors.Is(err, fs.ErrNotExist) {

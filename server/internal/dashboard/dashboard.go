@@ -95,7 +95,7 @@ func countPerDay(ctx context.Context, tx *database.Tx, actor access.Actor, formI
 
 // countTeam returns nil for a member.
 func countTeam(ctx context.Context, tx *database.Tx, actor access.Actor) (*api.TeamCounts, error) {
-	if actor.Role != api.RoleAdmin {
+	if !access.CanViewTeam(actor) {
 		return nil, nil
 	}
 	row, err := tx.CountTeam(ctx, actor.TenantID)
