@@ -63,17 +63,31 @@ func (s *Service) verifyActorPassword(ctx context.Context, actor access.Actor, p
 	if err != nil {
 		return err
 	}
-	return s.verifyPassword(ctx, actor.User.Email, passwordHash, password, apperror.New(apperror.CodeWrongPassword, "password is wrong"))
+	return s.verifyPassword(ctx, passwordHash, password, apperror.New(apperror.CodeWrongPassword, "password is wrong"),
+		attemptCounter{ratelimit.PasswordPerSession, actor.SessionID.String()})
 }
 
-// verifyPassword returns mismatchError for a wrong password. The attempt is counted first, so
-// that parallel guesses cannot exceed the limit; a correct password resets the count.
-func (s *Service) verifyPassword(ctx context.Context, email, passwordHash, password string, mismatchError error) error {
-	if err := s.Limiter.CountAttempt(ctx, ratelimit.PasswordPerAccount, email); err != nil {
-		return err
+type attemptCounter struct {
+	rule    ratelimit.Rule
+	subject string
+}
+
+// verifyPassword returns mismatchError for a wrong password. The attempt is counted first, so that
+// parallel guesses cannot exceed a limit, and an attempt that one counter refuses does not reach the
+// next. A correct password resets the counters.
+func (s *Service) verifyPassword(ctx context.Context, passwordHash, password string, mismatchError error, counters ...attemptCounter) error {
+	for _, counter := range counters {
+		if err := s.Limiter.CountAttempt(ctx, counter.rule, counter.subject); err != nil {
+			return err
+		}
 	}
 	if !s.Hasher.VerifyPassword(passwordHash, password) {
 		return mismatchError
 	}
-	return s.Limiter.ResetAttempts(ctx, ratelimit.PasswordPerAccount, email)
+	for _, counter := range counters {
+		if err := s.Limiter.ResetAttempts(ctx, counter.rule, counter.subject); err != nil {
+			return err
+		}
+	}
+	return nil
 }

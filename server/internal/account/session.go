@@ -27,7 +27,11 @@ func (s *Service) SignIn(ctx context.Context, clientAddress string, request api.
 		return api.Session{}, err
 	}
 	invalidCredentials := apperror.New(apperror.CodeInvalidCredentials, "email or password is wrong")
-	if err := s.verifyPassword(ctx, email, user.PasswordHash, request.Password, invalidCredentials); err != nil {
+	// With the hash in its subject, the counter of every client address restarts after a password reset.
+	err = s.verifyPassword(ctx, user.PasswordHash, request.Password, invalidCredentials,
+		attemptCounter{ratelimit.PasswordPerAccountAndAddress, clientAddress + " " + user.PasswordHash + " " + email},
+		attemptCounter{ratelimit.PasswordPerAccount, email})
+	if err != nil {
 		return api.Session{}, err
 	}
 

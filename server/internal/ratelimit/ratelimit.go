@@ -24,13 +24,15 @@ type Rule struct {
 
 // The limits per client address are high, because a whole site can share one address.
 var (
-	SignInPerAddress        = Rule{Name: "sign-in attempts per client address", MaxCount: 300, Window: 15 * time.Minute}
-	PasswordPerAccount      = Rule{Name: "wrong passwords per account", MaxCount: 10, Window: 15 * time.Minute}
-	PasswordResetPerAddress = Rule{Name: "password reset requests per client address", MaxCount: 50, Window: time.Hour}
-	PasswordResetPerAccount = Rule{Name: "password reset requests per account", MaxCount: 5, Window: time.Hour}
-	CodePerAddress          = Rule{Name: "code attempts per client address", MaxCount: 300, Window: 15 * time.Minute}
-	SignUpPerAddress        = Rule{Name: "sign-ups per client address", MaxCount: 10, Window: time.Hour}
-	InvitationPerTenant     = Rule{Name: "invitation mails per tenant", MaxCount: 500, Window: time.Hour}
+	SignInPerAddress             = Rule{Name: "sign-in attempts per client address", MaxCount: 300, Window: 15 * time.Minute}
+	PasswordPerAccountAndAddress = Rule{Name: "wrong passwords per account and client address", MaxCount: 10, Window: 15 * time.Minute}
+	PasswordPerAccount           = Rule{Name: "wrong passwords per account", MaxCount: 100, Window: 15 * time.Minute}
+	PasswordPerSession           = Rule{Name: "wrong passwords per session", MaxCount: 10, Window: 15 * time.Minute}
+	PasswordResetPerAddress      = Rule{Name: "password reset requests per client address", MaxCount: 50, Window: time.Hour}
+	PasswordResetPerAccount      = Rule{Name: "password reset requests per account", MaxCount: 5, Window: time.Hour}
+	CodePerAddress               = Rule{Name: "code attempts per client address", MaxCount: 300, Window: 15 * time.Minute}
+	SignUpPerAddress             = Rule{Name: "sign-ups per client address", MaxCount: 10, Window: time.Hour}
+	InvitationPerTenant          = Rule{Name: "invitation mails per tenant", MaxCount: 500, Window: time.Hour}
 )
 
 // Limiter enforces rules.

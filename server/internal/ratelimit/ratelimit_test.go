@@ -77,6 +77,8 @@ func TestEachRuleGuardsItsRoutes(t *testing.T) {
 	tenant := server.CreateTenant(t)
 	email, resendPath := tenant.Admin.Email, "/invitations/"+tenant.Invite(t).ID.String()+"/resend"
 	const address = "127.0.0.1"
+	var sessionID string
+	require.NoError(t, server.DB.Pool.QueryRow(t.Context(), "SELECT id::text FROM sessions").Scan(&sessionID))
 
 	for _, testCase := range []struct {
 		rule    ratelimit.Rule
@@ -85,8 +87,9 @@ func TestEachRuleGuardsItsRoutes(t *testing.T) {
 		body    any
 	}{
 		{ratelimit.SignInPerAddress, address, "/auth/login", api.CreateSessionRequest{Email: email, Device: apitest.NewDevice()}},
-		{ratelimit.PasswordPerAccount, email, "/auth/password/change", api.ChangePasswordRequest{}},
-		{ratelimit.PasswordPerAccount, email, "/auth/key-display", api.AuthorizeKeyDisplayRequest{}},
+		{ratelimit.PasswordPerAccount, email, "/auth/login", api.CreateSessionRequest{Email: email, Device: apitest.NewDevice()}},
+		{ratelimit.PasswordPerSession, sessionID, "/auth/password/change", api.ChangePasswordRequest{}},
+		{ratelimit.PasswordPerSession, sessionID, "/auth/key-display", api.AuthorizeKeyDisplayRequest{}},
 		{ratelimit.PasswordResetPerAddress, address, "/auth/password/forgot", api.RequestPasswordResetRequest{Email: email}},
 		{ratelimit.PasswordResetPerAccount, email, "/auth/password/forgot", api.RequestPasswordResetRequest{Email: email}},
 		{ratelimit.CodePerAddress, address, "/auth/password/reset", api.ResetPasswordRequest{Code: "code"}},
@@ -128,4 +131,46 @@ func TestIPv6AddressesOfOneSubscriberShareALimit(t *testing.T) {
 	exhaustRule(t, server, ratelimit.SignUpPerAddress, "2001:db8::/64")
 
 	sendSignUp(t, server.Anonymous(), "2001:db8::1234").RequireError(t, apperror.CodeRateLimited)
+}
+
+func sendWrongPasswords(t *testing.T, client *apitest.Client, email string) {
+	t.Helper()
+	for range ratelimit.PasswordPerAccountAndAddress.MaxCount {
+		client.SendSignIn(t, email, wrongPassword).RequireError(t, apperror.CodeInvalidCredentials)
+	}
+	client.SendSignIn(t, email, wrongPassword).RequireError(t, apperror.CodeRateLimited)
+}
+
+func TestWrongPasswordsDoNotBlockAnotherClientAddress(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, apitest.WithDefaultRateLimits, trustLoopbackProxy)
+	admin := server.CreateTenant(t).Admin
+
+	sendWrongPasswords(t, server.Anonymous().WithHeader("X-Forwarded-For", "203.0.113.1"), admin.Email)
+
+	admin.WithHeader("X-Forwarded-For", "203.0.113.2").SendSignIn(t, admin.Email, apitest.Password).RequireStatus(t, http.StatusOK)
+}
+
+func TestFailedSignInsDoNotBlockASignedInUser(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, apitest.WithDefaultRateLimits)
+	admin := server.CreateTenant(t).Admin
+
+	sendWrongPasswords(t, server.Anonymous(), admin.Email)
+
+	admin.Send(t, http.MethodPost, "/auth/key-display", api.AuthorizeKeyDisplayRequest{Password: apitest.Password}).RequireStatus(t, http.StatusNoContent)
+}
+
+func TestPasswordResetClearsTheSignInLimits(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, apitest.WithDefaultRateLimits)
+	email, client := server.CreateTenant(t).Admin.Email, server.Anonymous()
+	sendWrongPasswords(t, client, email)
+	server.Execute(t, "UPDATE rate_limit_counters SET attempt_count = $1 WHERE attempt_count > 1", ratelimit.PasswordPerAccount.MaxCount)
+	client.Send(t, http.MethodPost, "/auth/password/forgot", api.RequestPasswordResetRequest{Email: email}).RequireStatus(t, http.StatusNoContent)
+	request := api.ResetPasswordRequest{Code: server.SMTP.WaitForMail(t, email).GetCode(t), Password: apitest.Password}
+
+	client.Send(t, http.MethodPost, "/auth/password/reset", request).RequireStatus(t, http.StatusNoContent)
+
+	client.SendSignIn(t, email, apitest.Password).RequireStatus(t, http.StatusOK)
 }
