@@ -18,7 +18,7 @@ func (h *handler) GetSubmission(ctx context.Context, request api.GetSubmissionRe
 
 func (h *handler) ListSubmissions(ctx context.Context, request api.ListSubmissionsRequestObject) (api.ListSubmissionsResponseObject, error) {
 	page, err := h.Submissions.ListSubmissions(ctx, getActor(ctx), request.Params)
-	return api.ListSubmissions200JSONResponse(page), err
+	return submissionPageResponse(page), err
 }
 
 func (h *handler) ExportSubmissions(ctx context.Context, request api.ExportSubmissionsRequestObject) (api.ExportSubmissionsResponseObject, error) {

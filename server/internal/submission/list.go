@@ -10,14 +10,12 @@ import (
 	"sealsheet/server/internal/api"
 	"sealsheet/server/internal/database"
 	"sealsheet/server/internal/database/dbgen"
-	"sealsheet/server/internal/record"
 	"sealsheet/server/internal/sliceutil"
 )
 
 const (
 	defaultListLimit   = 50
 	defaultExportLimit = 2000
-	maxExportPageBytes = 4 << 20
 )
 
 // GetSubmission returns one submission.
@@ -26,7 +24,7 @@ func (service Service) GetSubmission(ctx context.Context, actor access.Actor, id
 		if err := access.RequireSubmissionRead(ctx, tx.Queries, actor, id); err != nil {
 			return err
 		}
-		submissions, err := loadSubmissions(ctx, tx, actor, []listEntry{{ID: id}})
+		submissions, err := loadSubmissions(ctx, tx.Queries, actor, []listEntry{{ID: id}})
 		if err != nil {
 			return err
 		}
@@ -36,8 +34,8 @@ func (service Service) GetSubmission(ctx context.Context, actor access.Actor, id
 	return submission, err
 }
 
-// ListSubmissions returns one numbered page and the count of all matches.
-func (service Service) ListSubmissions(ctx context.Context, actor access.Actor, params api.ListSubmissionsParams) (page api.SubmissionPage, err error) {
+// ListSubmissions returns one numbered page. Its entries, count and first batch come from one snapshot.
+func (service Service) ListSubmissions(ctx context.Context, actor access.Actor, params api.ListSubmissionsParams) (page Page, err error) {
 	filter := Filter{
 		FormID: params.FormID, UserID: params.UserID, ReviewState: params.ReviewState,
 		ReceivedFrom: params.ReceivedFrom, ReceivedBefore: params.ReceivedBefore, IsCurrent: params.IsCurrent,
@@ -52,8 +50,9 @@ func (service Service) ListSubmissions(ctx context.Context, actor access.Actor, 
 		if err != nil {
 			return err
 		}
-		page.TotalCount = counts.TotalCount
-		page.Submissions, err = loadSubmissions(ctx, tx, actor, entries)
+		firstEntries := takeBatch(entries)
+		firstBatch, err := loadSubmissions(ctx, tx.Queries, actor, firstEntries)
+		page = Page{TotalCount: counts.TotalCount, Submissions: service.streamSubmissions(ctx, actor, firstBatch, entries[len(firstEntries):])}
 		return err
 	})
 	return page, err
@@ -81,12 +80,12 @@ func (service Service) ExportSubmissions(ctx context.Context, actor access.Actor
 		if err != nil {
 			return err
 		}
-		entries := sliceutil.TakeBySize(candidates[:min(limit, len(candidates))], maxExportPageBytes, func(entry listEntry) int { return entry.SizeBytes })
+		entries := takeBatch(candidates[:min(limit, len(candidates))])
 		if len(entries) < len(candidates) {
 			last := entries[len(entries)-1]
 			page.NextCursor = new(formatCursor(cursor{receivedAt: last.ReceivedAt, id: last.ID}))
 		}
-		page.Submissions, err = loadSubmissions(ctx, tx, actor, entries)
+		page.Submissions, err = loadSubmissions(ctx, tx.Queries, actor, entries)
 		return err
 	})
 	return page, err
@@ -121,18 +120,4 @@ func (service Service) runQuery(ctx context.Context, actor access.Actor, filter 
 		}
 		return run(tx, q)
 	})
-}
-
-// loadSubmissions returns the submissions of entries, in the same order.
-func loadSubmissions(ctx context.Context, tx *database.Tx, actor access.Actor, entries []listEntry) ([]api.Submission, error) {
-	ids := sliceutil.Map(entries, func(entry listEntry) uuid.UUID { return entry.ID })
-	rows, err := tx.ListSubmissionsByID(ctx, dbgen.ListSubmissionsByIDParams{TenantID: actor.TenantID, Ids: ids})
-	if err != nil {
-		return nil, err
-	}
-	rowIndexes := make(map[uuid.UUID]int, len(rows))
-	for index, row := range rows {
-		rowIndexes[row.ID] = index
-	}
-	return sliceutil.Map(ids, func(id uuid.UUID) api.Submission { return record.ToSubmission(rows[rowIndexes[id]]) }), nil
 }

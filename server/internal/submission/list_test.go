@@ -11,11 +11,13 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"sealsheet/server/internal/access"
 	"sealsheet/server/internal/api"
 	"sealsheet/server/internal/apitest"
 	"sealsheet/server/internal/apperror"
 	"sealsheet/server/internal/recordtest"
 	"sealsheet/server/internal/sliceutil"
+	"sealsheet/server/internal/submission"
 )
 
 func getIDs(submissions []api.Submission) []uuid.UUID {
@@ -111,15 +113,56 @@ func TestExportDeliversRowsWithEqualTimestampsOnce(t *testing.T) {
 	}
 }
 
-func TestExportPagesAreBoundedInBytes(t *testing.T) {
-	f := setUp(t)
-	for range 3 {
+// submitLarge stores submissions of which two fill one batch, and returns their ids.
+func (f fixture) submitLarge(t *testing.T, count int) (ids []uuid.UUID) {
+	t.Helper()
+	for range count {
 		request := recordtest.NewSubmissionRequest(f.form.ID)
 		request.Payload = recordtest.NewLargeEnvelope(3 << 20)
-		recordtest.Submit(t, f.member, request)
+		ids = append(ids, recordtest.Submit(t, f.member, request).ID)
 	}
+	return ids
+}
+
+func TestExportPagesAreBoundedInBytes(t *testing.T) {
+	f := setUp(t)
+	f.submitLarge(t, 3)
 
 	assert.Equal(t, []int{2, 1}, sliceutil.Map(exportIDs(t, f.admin, ""), func(page []uuid.UUID) int { return len(page) }))
+}
+
+func TestALargePageIsCompleteAndInOrder(t *testing.T) {
+	f := setUp(t)
+	expected := f.submitLarge(t, 5)
+
+	assert.Equal(t, expected, listIDs(t, f.admin, "order=oldest"))
+}
+
+func TestALargePageIsLoadedWhileItIsRead(t *testing.T) {
+	f := setUp(t)
+	ids := f.submitLarge(t, 4)
+	actor := access.Actor{TenantID: f.tenant.ID, Role: api.RoleAdmin}
+	page, err := submission.Service{DB: f.server.DB}.ListSubmissions(t.Context(), actor, api.ListSubmissionsParams{Order: new(api.SortOrderOldest)})
+	require.NoError(t, err)
+
+	recordtest.DeleteSubmissions(t, f.admin, ids[3])
+
+	var actual []uuid.UUID
+	for item, err := range page.Submissions {
+		require.NoError(t, err)
+		actual = append(actual, item.ID)
+	}
+	assert.Equal(t, ids[:3], actual)
+}
+
+func TestExportPagesCountReviewComments(t *testing.T) {
+	f := setUp(t)
+	for range 3 {
+		f.submit(t)
+	}
+	f.server.Execute(t, "UPDATE submissions SET review_comment = $1", recordtest.NewLargeEnvelope(3<<20))
+
+	assert.Len(t, exportIDs(t, f.admin, ""), 2)
 }
 
 func TestFinalExportLeavesOutReturnedAndSupersededSubmissions(t *testing.T) {

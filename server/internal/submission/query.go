@@ -17,6 +17,7 @@ import (
 const (
 	finalCondition   = "is_current AND review_state <> 'returned'"
 	pendingCondition = "is_current AND review_state = 'pending'"
+	sizeExpression   = "octet_length(payload) + coalesce(octet_length(review_comment), 0)"
 )
 
 // Filter holds the filters that the list, the export and the counts share.
@@ -88,8 +89,8 @@ func (q *query) listEntries(ctx context.Context, tx *database.Tx, order *api.Sor
 		direction = "ASC"
 	}
 	statement := fmt.Sprintf(
-		"SELECT id, received_at, octet_length(payload) FROM submissions WHERE %s ORDER BY received_at %s, id %[2]s OFFSET %d LIMIT %d",
-		strings.Join(q.conditions, " AND "), direction, offset, limit,
+		"SELECT id, received_at, %s FROM submissions WHERE %s ORDER BY received_at %s, id %[3]s OFFSET %d LIMIT %d",
+		sizeExpression, strings.Join(q.conditions, " AND "), direction, offset, limit,
 	)
 	rows, err := tx.Pgx.Query(ctx, statement, pgx.QueryExecModeCacheDescribe, q.arguments)
 	if err != nil {
