@@ -61,6 +61,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		SMTP:                smtpServer.Settings(),
 		SessionSecret:       rand.Text() + rand.Text(),
 		TokenLifetime:       time.Hour,
+		SocketPingInterval:  time.Minute,
 		BcryptCost:          bcrypt.MinCost,
 		RateLimitMultiplier: 100_000,
 		IsSignUpOpen:        true,

@@ -15,6 +15,7 @@ import (
 	"sealsheet/server/internal/api"
 	"sealsheet/server/internal/apitest"
 	"sealsheet/server/internal/changefeed"
+	"sealsheet/server/internal/config"
 	"sealsheet/server/internal/recordtest"
 )
 
@@ -125,10 +126,35 @@ func TestSubscribersAreSignalledAfterTheListenerReconnects(t *testing.T) {
 	waitForSignal(t, signal)
 }
 
+func TestAStoppingFeedSendsItsPendingNotifications(t *testing.T) {
+	server, _ := setUp(t)
+	tenantID := uuid.New()
+	signal, _ := startFeed(t, server).Subscribe(tenantID, api.TopicSync)
+	sender := changefeed.New(server.DB, slog.New(slog.DiscardHandler))
+	sender.Notify(tenantID, api.TopicSync)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	sender.Run(ctx)
+
+	waitForSignal(t, signal)
+}
+
 func TestASocketWithAnInvalidTokenIsClosed(t *testing.T) {
 	server, _ := setUp(t)
 
 	requireClose(t, dialSocket(t, server, "invalid", api.TopicSync), 4401)
+}
+
+func TestASocketIsClosedOnceItsSessionEnds(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, func(settings *config.Config) { settings.SocketPingInterval = 20 * time.Millisecond })
+	connection := dialSocket(t, server, server.CreateTenant(t).Admin.Token)
+	requireMessage(t, connection, "ready")
+
+	server.Execute(t, "UPDATE sessions SET revoked_at = now()")
+
+	requireClose(t, connection, 4401)
 }
 
 func TestShutdownClosesSockets(t *testing.T) {

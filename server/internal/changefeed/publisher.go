@@ -19,6 +19,7 @@ const (
 	// publishInterval is the least time between two NOTIFY statements of one replica.
 	publishInterval = 250 * time.Millisecond
 	retryInterval   = time.Second
+	flushTimeout    = 2 * time.Second
 )
 
 // NotifyNow makes the clients of a tenant sync. It is for commands that do not run a Feed.
@@ -36,17 +37,33 @@ func (feed *Feed) runPublisher(ctx context.Context) {
 	for {
 		select {
 		case <-ctx.Done():
+			feed.flushNotifications(ctx)
 			return
 		case <-feed.pending.signal:
 		}
 		interval := publishInterval
 		payloads := feed.pending.takeAll()
-		if err := sendNotifications(ctx, feed.db, payloads); err != nil && ctx.Err() == nil {
-			feed.logger.WarnContext(ctx, "sending notifications failed", "error", err)
+		if err := sendNotifications(ctx, feed.db, payloads); err != nil {
+			if ctx.Err() == nil {
+				feed.logger.WarnContext(ctx, "sending notifications failed", "error", err)
+			}
 			feed.pending.add(payloads...)
 			interval = retryInterval
 		}
 		waitForInterval(ctx, interval)
+	}
+}
+
+// flushNotifications sends what is pending after ctx has ended, for the clients of other replicas.
+func (feed *Feed) flushNotifications(ctx context.Context) {
+	payloads := feed.pending.takeAll()
+	if len(payloads) == 0 {
+		return
+	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), flushTimeout)
+	defer cancel()
+	if err := sendNotifications(ctx, feed.db, payloads); err != nil {
+		feed.logger.WarnContext(ctx, "sending the last notifications failed", "error", err)
 	}
 }
 

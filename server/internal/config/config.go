@@ -35,6 +35,7 @@ type Config struct {
 	ListenAddress       string         `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
 	SessionSecret       string         `env:"SESSION_SECRET,notEmpty"`
 	TokenLifetime       time.Duration  `env:"TOKEN_LIFETIME" envDefault:"720h"`
+	SocketPingInterval  time.Duration  `env:"SOCKET_PING_INTERVAL" envDefault:"45s"`
 	BcryptCost          int            `env:"BCRYPT_COST" envDefault:"12"`
 	RateLimitMultiplier int            `env:"RATE_LIMIT_MULTIPLIER" envDefault:"1"`
 	TrustedProxies      []netip.Prefix `env:"TRUSTED_PROXIES"`
@@ -111,6 +112,9 @@ func (c Config) validate() error {
 	}
 	if c.TokenLifetime < time.Second {
 		problems = append(problems, errors.New("TOKEN_LIFETIME must be at least 1s"))
+	}
+	if c.SocketPingInterval < time.Second {
+		problems = append(problems, errors.New("SOCKET_PING_INTERVAL must be at least 1s"))
 	}
 	if c.BcryptCost < bcrypt.MinCost || c.BcryptCost > bcrypt.MaxCost {
 		problems = append(problems, fmt.Errorf("BCRYPT_COST must be from %d to %d", bcrypt.MinCost, bcrypt.MaxCost))

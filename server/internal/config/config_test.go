@@ -54,6 +54,7 @@ func TestErrorNamesInvalidVariable(t *testing.T) {
 		"SMTP_USERNAME":         "without-password",
 		"MAIL_FROM":             "Sealsheet",
 		"TOKEN_LIFETIME":        "30 days",
+		"SOCKET_PING_INTERVAL":  "0s",
 		"BCRYPT_COST":           "3",
 		"RATE_LIMIT_MULTIPLIER": "0",
 		"TRUSTED_PROXIES":       "proxy.example.com",

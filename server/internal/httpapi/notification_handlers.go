@@ -15,9 +15,7 @@ import (
 )
 
 const (
-	socketTimeout = 10 * time.Second
-	// socketPingInterval stays below the idle timeout of common proxies, which is 60 seconds.
-	socketPingInterval    = 45 * time.Second
+	socketTimeout         = 10 * time.Second
 	maxSocketMessageBytes = 4096
 
 	statusSessionInvalid websocket.StatusCode = 4401
@@ -53,7 +51,7 @@ func (h *handler) serveSocket(ctx context.Context, connection *websocket.Conn) e
 	defer unsubscribeSync()
 	submissionsSignal, unsubscribeSubmissions := h.subscribeIfRequested(actor.TenantID, authentication, api.TopicSubmissions)
 	defer unsubscribeSubmissions()
-	ticker := time.NewTicker(socketPingInterval)
+	ticker := time.NewTicker(h.Config.SocketPingInterval)
 	defer ticker.Stop()
 
 	ctx = connection.CloseRead(ctx)
