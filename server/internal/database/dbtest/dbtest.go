@@ -49,8 +49,7 @@ func Open(t testing.TB, databaseURL string) *database.DB {
 // NewURL returns the URL of a new migrated database that is dropped when the test ends.
 func NewURL(t testing.TB) string {
 	t.Helper()
-	connection := acquireSlot(t)
-	return createDatabase(t, connection, ensureTemplate(t, connection))
+	return cloneTemplate(t, acquireSlot(t))
 }
 
 // NewEmptyURL is like NewURL, but applies no migration.
@@ -62,8 +61,7 @@ func NewEmptyURL(t testing.TB) string {
 func createDatabase(t testing.TB, connection *pgx.Conn, templateName string) string {
 	t.Helper()
 	name := "sealsheet_test_" + strings.ToLower(rand.Text())
-	_, err := connection.Exec(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+templateName)
-	require.NoError(t, err)
+	executeStatement(t, connection, "CREATE DATABASE "+name+" TEMPLATE "+templateName)
 	t.Cleanup(func() {
 		_, err := connection.Exec(context.Background(), "DROP DATABASE "+name+" WITH (FORCE)")
 		require.NoError(t, err)

@@ -14,18 +14,26 @@ import (
 	"sealsheet/server/internal/database"
 )
 
+const (
+	templatePrefix = "sealsheet_template_"
+	// The template gets its name last, so an interrupted run leaves no half-migrated one.
+	pendingTemplateName = templatePrefix + "pending"
+)
+
+// cloneTemplate holds one lock throughout, so a run with other migrations cannot drop the template
+// before it is copied.
+func cloneTemplate(t testing.TB, connection *pgx.Conn) string {
+	t.Helper()
+	executeStatement(t, connection, "SELECT pg_advisory_lock(hashtext('sealsheet_test_template'))")
+	defer executeStatement(t, connection, "SELECT pg_advisory_unlock(hashtext('sealsheet_test_template'))")
+	return createDatabase(t, connection, ensureTemplate(t, connection))
+}
+
 // ensureTemplate returns the name of a database with the current schema, and creates it if needed.
 // The name holds a hash of the migrations, so a changed schema never reuses an old template.
 func ensureTemplate(t testing.TB, connection *pgx.Conn) string {
 	t.Helper()
-	name := "sealsheet_template_" + hashMigrations(t)
-	execute := func(statement string) {
-		_, err := connection.Exec(t.Context(), statement)
-		require.NoError(t, err)
-	}
-	execute("SELECT pg_advisory_lock(hashtext('sealsheet_test_template'))")
-	defer execute("SELECT pg_advisory_unlock(hashtext('sealsheet_test_template'))")
-
+	name := templatePrefix + hashMigrations(t)
 	var exists bool
 	row := connection.QueryRow(t.Context(), "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name)
 	require.NoError(t, row.Scan(&exists))
@@ -33,17 +41,34 @@ func ensureTemplate(t testing.TB, connection *pgx.Conn) string {
 		return name
 	}
 
-	// The template gets its name last, so an interrupted run leaves no half-migrated one.
-	const pendingName = "sealsheet_template_pending"
-	execute("DROP DATABASE IF EXISTS " + pendingName + " WITH (FORCE)")
-	execute("CREATE DATABASE " + pendingName + " TEMPLATE template0")
-	db, err := database.Open(t.Context(), buildDatabaseURL(t, pendingName))
+	dropTemplates(t, connection)
+	executeStatement(t, connection, "CREATE DATABASE "+pendingTemplateName+" TEMPLATE template0")
+	db, err := database.Open(t.Context(), buildDatabaseURL(t, pendingTemplateName))
 	require.NoError(t, err)
 	err = db.Migrate(t.Context())
 	db.Close()
 	require.NoError(t, err)
-	execute("ALTER DATABASE " + pendingName + " RENAME TO " + name)
+	executeStatement(t, connection, "ALTER DATABASE "+pendingTemplateName+" RENAME TO "+name)
 	return name
+}
+
+// dropTemplates drops the current role's templates, which earlier migrations and interrupted runs left.
+func dropTemplates(t testing.TB, connection *pgx.Conn) {
+	t.Helper()
+	rows, err := connection.Query(t.Context(),
+		"SELECT datname::text FROM pg_database WHERE starts_with(datname, $1) AND pg_get_userbyid(datdba) = current_user", templatePrefix)
+	require.NoError(t, err)
+	names, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	require.NoError(t, err)
+	for _, name := range names {
+		executeStatement(t, connection, "DROP DATABASE "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+	}
+}
+
+func executeStatement(t testing.TB, connection *pgx.Conn, statement string) {
+	t.Helper()
+	_, err := connection.Exec(t.Context(), statement)
+	require.NoError(t, err)
 }
 
 func hashMigrations(t testing.TB) string {
