@@ -6,7 +6,7 @@ import IconButton from '../IconButton';
 import Text from '../Text';
 import { contentColumn } from './contentColumn';
 
-const MAX_TITLE_FONT_SCALE = 1.4;
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 /** The blue area below the status bar: a title row, a hero, or both. */
 const Header = ({ title, subtitle, onBack, actions = [], hero }) => {

@@ -7,6 +7,7 @@ import { makeStyles, useTheme } from '../../Themes';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import { contentColumn } from './contentColumn';
+import { MAX_TITLE_FONT_SCALE } from './Header';
 import Overlay from './Overlay';
 import useFocusedInputReveal from './useFocusedInputReveal';
 
@@ -89,11 +90,21 @@ const Sheet = ({
       >
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text variant="title" headingLevel={2} numberOfLines={2}>
+            <Text
+              variant="title"
+              headingLevel={2}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant="bodySmall" color={subtitleColor} numberOfLines={2}>
+              <Text
+                variant="bodySmall"
+                color={subtitleColor}
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             )}

@@ -72,6 +72,7 @@ const RowEditorSheet = ({
           <Button
             title={t('table.discard')}
             variant="text"
+            size="small"
             isDisabled={isCapturing}
             onPress={() => sheetRef.current.close(onDiscard)}
           />
