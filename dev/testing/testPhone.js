@@ -62,11 +62,15 @@ const createUnconnectedSocket = () => ({ close: () => {} });
  *
  * @param {object} options The options of `createNodePlatform`; the clock is fake.
  * @param {boolean} [options.isLive] Opens the notification socket.
+ * @param {boolean} [options.isOnline] The network state at the first start.
+ * @param {string} [options.targetUrl] Receives every HTTP request, whichever server address the app has.
  */
 export const startTestPhone = async ({
   clock = createFakeClock(),
   disk = createFakeDisk(),
   isLive = false,
+  isOnline: isOnlineAtStart = true,
+  targetUrl,
   ...options
 }) => {
   let interceptor = null;
@@ -77,7 +81,8 @@ export const startTestPhone = async ({
     controls.setNetworkState(networkState);
     platform.httpAdapter = async config => {
       const request = `${config.method.toUpperCase()} ${config.url}`;
-      const forward = () => httpAdapter(config);
+      const forward = () =>
+        httpAdapter({ ...config, baseURL: targetUrl ?? config.baseURL });
       phone.requests.push(request);
       return interceptor
         ? interceptor({ request, config, forward })
@@ -165,7 +170,7 @@ export const startTestPhone = async ({
     },
   };
 
-  await launchApp({});
+  await launchApp({ isOnline: isOnlineAtStart });
   return phone;
 };
 
