@@ -12,10 +12,12 @@ const CONVERTIBLE_TEXT = new RegExp(
   `^'*(?:${[
     '\\s*[=+\\-@]', // formula
     '[\\t\\r]', // control character that can precede a formula
-    '0\\d+$', // leading zeros
+    '\\s*0\\d+\\s*$', // leading zeros
     '\\d{12,}$', // shown in scientific notation, rounded after 15 digits
     '\\d+[eE][+-]?\\d+$', // exponent
     '\\d{1,4}[-/]\\d{1,4}$', // day and month
+    '\\s*\\d+(?:[.,:/]\\d+)+\\s*$', // decimal number, date or time
+    '\\(\\d+\\)$', // negative number in accounting notation
   ].join('|')})`,
 );
 

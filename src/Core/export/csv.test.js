@@ -30,6 +30,12 @@ test.each([
   '4006381333931',
   '12e3',
   '3/4',
+  '1.10',
+  '1.2.3',
+  '1/2/2027',
+  '12:30',
+  '(123)',
+  ' 007',
 ])('text that a spreadsheet would convert is guarded: %j', text => {
   expect(formatRow([text], 'en')).toBe(`'${text}\r\n`);
 });

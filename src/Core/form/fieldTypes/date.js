@@ -1,9 +1,10 @@
 import { defineFieldType, PRESENCE_OPERATORS } from './defineFieldType';
 
-// Date rolls 30 February over into March, which the round trip detects.
+// Date rolls 30 February over into March, which changes the day.
 const isCalendarDate = value =>
+  typeof value === 'string' &&
   /^\d{4}-\d{2}-\d{2}$/.test(value) &&
-  new Date(`${value}T00:00:00Z`).toJSON()?.slice(0, 10) === value;
+  new Date(`${value}T00:00:00Z`).getUTCDate() === Number(value.slice(-2));
 
 export default defineFieldType({
   type: 'date',

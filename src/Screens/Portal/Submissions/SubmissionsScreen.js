@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '../../../Components/Portal/Page';
 import useDebouncedValue from '../../../Hooks/useDebouncedValue';
-import useExport from './useExport';
 import useSubmissionList from './useSubmissionList';
 import ExportButtons from './View/ExportButtons';
 import ExportDialog from './View/ExportDialog';
@@ -32,7 +31,7 @@ const SubmissionsScreen = ({ navigation, route }) => {
     [criteria, formId, searchText],
   );
   const list = useSubmissionList(filter, order);
-  const { job, startExport, closeExport } = useExport();
+  const [exportRequest, setExportRequest] = useState(null);
 
   const openSubmission = id => navigation.setParams({ submissionId: id });
   const closeDrawer = () => openSubmission(undefined);
@@ -47,7 +46,7 @@ const SubmissionsScreen = ({ navigation, route }) => {
     setTypedText('');
   };
   const exportFiltered = format =>
-    startExport({
+    setExportRequest({
       format,
       filter,
       isFinalOnly: filter.reviewState !== 'returned',
@@ -101,11 +100,15 @@ const SubmissionsScreen = ({ navigation, route }) => {
         onDeleted={handleDeleted}
         onClearFilter={clearFilter}
         onExportReports={submissions =>
-          startExport({ format: 'selectedReports', filter, submissions })
+          setExportRequest({ format: 'selectedReports', filter, submissions })
         }
       />
-      {job && (
-        <ExportDialog job={job} onRestart={startExport} onClose={closeExport} />
+      {exportRequest && (
+        <ExportDialog
+          request={exportRequest}
+          onRestart={setExportRequest}
+          onClose={() => setExportRequest(null)}
+        />
       )}
     </Page>
   );

@@ -1,48 +1,34 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { exportSubmissions } from '../../../Controllers/export';
 
 /**
- * Runs one export at a time. `job` is null or `{ request, progress?, tally?,
- * error? }`, where a request is `{ format, filter, isFinalOnly, submissions? }`.
- * `closeExport` and leaving the screen cancel a running export.
+ * Runs the export of `request`, which is `{ format, filter, isFinalOnly, submissions? }`,
+ * and returns `{ progress?, tally?, error? }`. Another `request` object starts
+ * anew, and unmounting cancels.
  */
-const useExport = () => {
+const useExport = request => {
   const dispatch = useDispatch();
   const { t, i18n } = useTranslation();
-  const [job, setJob] = useState(null);
-  const controllerRef = useRef(null);
+  const locale = i18n.language;
+  const [job, setJob] = useState({});
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const closeExport = () => {
-    controllerRef.current?.abort();
-    setJob(null);
-  };
-
-  const startExport = request => {
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
     const updateJob = state => !signal.aborted && setJob({ request, ...state });
     const onProgress = progress => updateJob({ progress });
-    const options = {
-      ...request,
-      t,
-      locale: i18n.language,
-      signal,
-      onProgress,
-    };
+    const options = { ...request, t, locale, signal, onProgress };
 
-    updateJob({});
     dispatch(exportSubmissions(request.format, options)).then(
       tally => updateJob({ tally }),
       error => updateJob({ error }),
     );
-  };
+    return () => controller.abort();
+  }, [dispatch, request, t, locale]);
 
-  return { job, startExport, closeExport };
+  return job.request === request ? job : {};
 };
 
 export default useExport;

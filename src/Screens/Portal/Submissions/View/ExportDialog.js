@@ -3,6 +3,7 @@ import Banner from '../../../../Components/Banner';
 import Dialog from '../../../../Components/Dialog';
 import useFormatters from '../../../../Hooks/useFormatters';
 import IdListBanner from '../Items/IdListBanner';
+import useExport from '../useExport';
 import ScanProgress from './ScanProgress';
 
 const DIALOG_WIDTH = 520;
@@ -49,9 +50,13 @@ const getStatus = ({ tally, error }) => {
   return error ? 'failed' : 'running';
 };
 
-/** The progress and then the outcome of an export. Closing it cancels. */
-const ExportDialog = ({ job, onRestart, onClose }) => {
+/**
+ * Runs an export, and shows its progress and then its outcome. Closing it cancels.
+ * The progress is this dialog's state, so that it does not render the list again.
+ */
+const ExportDialog = ({ request, onRestart, onClose }) => {
   const { t } = useTranslation('submissions');
+  const job = useExport(request);
   const status = getStatus(job);
   const title = t(`export.status.${status}`);
   const closeAction = job.tally
@@ -59,7 +64,7 @@ const ExportDialog = ({ job, onRestart, onClose }) => {
     : { title: t('common:cancel'), variant: 'neutral', onPress: onClose };
   const retryAction = {
     title: t('common:retry'),
-    onPress: () => onRestart(job.request),
+    onPress: () => onRestart({ ...request }),
   };
 
   return (
@@ -76,7 +81,7 @@ const ExportDialog = ({ job, onRestart, onClose }) => {
       {job.tally && (
         <ExportSummary
           tally={job.tally}
-          onIncludeAll={() => onRestart({ ...job.request, isFinalOnly: false })}
+          onIncludeAll={() => onRestart({ ...request, isFinalOnly: false })}
         />
       )}
     </Dialog>
