@@ -23,6 +23,7 @@ func newServeCommand(variables environment) *cobra.Command {
 			if err != nil {
 				return err
 			}
+			configureGarbageCollector(variables)
 			logHandler := slog.NewJSONHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})
 			return runServer(command.Context(), settings, slog.New(logHandler))
 		},

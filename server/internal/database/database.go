@@ -11,6 +11,8 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgconn/ctxwatch"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
@@ -21,6 +23,7 @@ import (
 const (
 	defaultMaxConnections = 16
 	defaultConnectTimeout = 5 * time.Second
+	cancellationDelay     = time.Second
 )
 
 // DB runs each embedded query on the pool, in a transaction of its own.
@@ -49,6 +52,7 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
+	poolConfig.ConnConfig.BuildContextWatcherHandler = delayCancellation
 	poolConfig.AfterConnect = registerTypes
 
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
@@ -60,6 +64,12 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
 	return &DB{Queries: dbgen.New(pool), Pool: pool}, nil
+}
+
+// delayCancellation lets a short query finish when its client disconnects. Interrupting it would
+// close the connection, and a new one costs a process and all its prepared statements.
+func delayCancellation(connection *pgconn.PgConn) ctxwatch.Handler {
+	return &pgconn.DeadlineContextWatcherHandler{Conn: connection.Conn(), DeadlineDelay: cancellationDelay}
 }
 
 // registerTypes transfers UUIDs without a conversion to text, and scans timestamps in UTC.

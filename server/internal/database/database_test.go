@@ -1,10 +1,12 @@
 package database_test
 
 import (
+	"context"
 	"errors"
 	"io/fs"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -71,6 +73,19 @@ func TestAfterCommitCallbackSkipsRollback(t *testing.T) {
 	}
 
 	assert.Equal(t, 1, callCount)
+}
+
+func TestCancellingAShortQueryKeepsItsConnection(t *testing.T) {
+	t.Parallel()
+	connection, err := dbtest.New(t).Pool.Acquire(t.Context())
+	require.NoError(t, err)
+	defer connection.Release()
+	ctx, cancel := context.WithTimeout(t.Context(), 50*time.Millisecond)
+	defer cancel()
+
+	_, _ = connection.Exec(ctx, "SELECT pg_sleep(0.1)")
+
+	assert.False(t, connection.Conn().IsClosed())
 }
 
 func TestInvalidURLIsNotQuoted(t *testing.T) {

@@ -7,7 +7,6 @@ import (
 	"context"
 	"crypto/sha256"
 	"errors"
-	"io"
 	"strconv"
 
 	"github.com/google/uuid"
@@ -145,6 +144,6 @@ func hashContent(actor access.Actor, request api.CreateSubmissionRequest) []byte
 	for _, id := range append([]uuid.UUID{actor.UserID, request.FormID}, request.Attachments...) {
 		hash.Write(id[:])
 	}
-	_, _ = io.WriteString(hash, strconv.Itoa(request.FormVersion)+request.Payload)
+	hash.Write(append([]byte(strconv.Itoa(request.FormVersion)), request.Payload...))
 	return hash.Sum(nil)
 }
