@@ -26,22 +26,6 @@ func ConvertNoRows(err error) error {
 	return err
 }
 
-// RequireAdmin fails unless the actor is an admin.
-func RequireAdmin(actor Actor) error {
-	if actor.Role != api.RoleAdmin {
-		return apperror.New(apperror.CodeForbidden, "the operation requires the role admin")
-	}
-	return nil
-}
-
-// RequireActiveTenant fails once the trial of the actor's tenant has ended.
-func RequireActiveTenant(actor Actor) error {
-	if actor.IsTrialEnded {
-		return apperror.New(apperror.CodeTrialEnded, "the trial of tenantId %s has ended", actor.TenantID)
-	}
-	return nil
-}
-
 // RequireTarget fails unless the target of a permission exists in the tenant.
 func RequireTarget(ctx context.Context, queries *dbgen.Queries, tenantID uuid.UUID, targetType api.TargetType, targetID uuid.UUID) error {
 	exists, err := queries.HasAccessTarget(ctx, dbgen.HasAccessTargetParams{

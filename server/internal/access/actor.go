@@ -22,21 +22,3 @@ type Actor struct {
 	LastChangeAt time.Time
 	Epoch        uuid.UUID
 }
-
-// CanManageDevices reports whether actor may list and revoke the devices of a user of its tenant.
-func CanManageDevices(actor Actor, userID uuid.UUID) bool {
-	return actor.Role == api.RoleAdmin || actor.UserID == userID
-}
-
-// CanViewTeam reports whether actor may see the counts of users, invitations, groups and permissions.
-func CanViewTeam(actor Actor) bool {
-	return actor.Role == api.RoleAdmin
-}
-
-// RequireActiveAdmin allows only an admin whose tenant may still be edited.
-func RequireActiveAdmin(actor Actor) error {
-	if err := RequireAdmin(actor); err != nil {
-		return err
-	}
-	return RequireActiveTenant(actor)
-}

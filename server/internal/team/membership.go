@@ -74,3 +74,18 @@ func replaceGroupMembers(ctx context.Context, tx *changefeed.Tx, tenantID, group
 	}
 	return tx.RefreshUserAccess(ctx, changedIDs...)
 }
+
+// subtractIDs returns the ids that are not in excludedIDs.
+func subtractIDs(ids, excludedIDs []uuid.UUID) []uuid.UUID {
+	isExcluded := make(map[uuid.UUID]bool, len(excludedIDs))
+	for _, id := range excludedIDs {
+		isExcluded[id] = true
+	}
+	remainingIDs := []uuid.UUID{}
+	for _, id := range ids {
+		if !isExcluded[id] {
+			remainingIDs = append(remainingIDs, id)
+		}
+	}
+	return remainingIDs
+}

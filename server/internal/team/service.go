@@ -5,8 +5,6 @@ import (
 	"context"
 	"strings"
 
-	"github.com/google/uuid"
-
 	"sealsheet/server/internal/access"
 	"sealsheet/server/internal/apperror"
 	"sealsheet/server/internal/changefeed"
@@ -34,19 +32,4 @@ func NormalizeName(propertyName, value string) (string, error) {
 		return "", apperror.New(apperror.CodeInvalidRequest, "%s must not be blank", propertyName)
 	}
 	return name, nil
-}
-
-// subtractIDs returns the ids that are not in excludedIDs.
-func subtractIDs(ids, excludedIDs []uuid.UUID) []uuid.UUID {
-	isExcluded := make(map[uuid.UUID]bool, len(excludedIDs))
-	for _, id := range excludedIDs {
-		isExcluded[id] = true
-	}
-	remainingIDs := []uuid.UUID{}
-	for _, id := range ids {
-		if !isExcluded[id] {
-			remainingIDs = append(remainingIDs, id)
-		}
-	}
-	return remainingIDs
 }
