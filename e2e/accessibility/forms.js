@@ -1,4 +1,4 @@
-import { findAccessibilityViolations } from '../support/findAccessibilityViolations';
+import { expectAccessibleOnceShown } from '../support/expectAccessibleOnceShown';
 import { expect, test } from '../support/fixtures';
 import {
   addField,
@@ -17,35 +17,31 @@ for (const colorScheme of ['light', 'dark']) {
   }) => {
     test.slow();
     const page = await openPortal(tenant.admin, { colorScheme });
-    const checkOnceShown = async text => {
-      await expect(page.getByText(text).first()).toBeVisible();
-      expect(await findAccessibilityViolations(page)).toEqual([]);
-    };
 
     await openFormList(page);
-    await checkOnceShown('No forms yet');
+    await expectAccessibleOnceShown(page, 'No forms yet');
     await getButton(page, 'New form').click();
-    await checkOnceShown('Blank form');
+    await expectAccessibleOnceShown(page, 'Blank form');
     await createFormInPortal(page, 'Repairs', 'Repair order');
-    await checkOnceShown('Title field');
+    await expectAccessibleOnceShown(page, 'Title field');
     await selectField(page, 'Parts used');
     await getButton(page, 'Edit column Amount').click();
-    await checkOnceShown('Decimal places');
+    await expectAccessibleOnceShown(page, 'Decimal places');
 
     await addField(page, 'Choice', 'Priority');
     await pressPublish(page);
-    await checkOnceShown('Fix 1 problem');
+    await expectAccessibleOnceShown(page, 'Fix 1 problem');
     await getButton(page, 'Paste a list').click();
     await getInput(page, 'List of options').fill('Normal\t60\nUrgent\t90');
-    await checkOnceShown('Column 2 fills');
+    await expectAccessibleOnceShown(page, 'Column 2 fills');
     await getButton(page, 'Use this list').click();
     await page.getByRole('switch', { name: 'Show only if' }).click();
     await page.getByRole('switch', { name: 'Preview' }).click();
-    await checkOnceShown('Check answers');
+    await expectAccessibleOnceShown(page, 'Check answers');
 
     await getButton(page, 'Save draft').click();
     await expect(page.getByText('Unsaved changes')).toHaveCount(0);
     await openFormList(page);
-    await checkOnceShown('Last changed');
+    await expectAccessibleOnceShown(page, 'Last changed');
   });
 }

@@ -4,8 +4,8 @@ import {
   createSharedFolder,
   uploadDocument,
 } from '../../dev/testing/libraryFixture';
-import { findAccessibilityViolations } from '../support/findAccessibilityViolations';
-import { expect, test } from '../support/fixtures';
+import { expectAccessibleOnceShown } from '../support/expectAccessibleOnceShown';
+import { test } from '../support/fixtures';
 import { chooseMenuItem, openSection } from '../support/library';
 import { chooseFiles, setOffline } from '../support/phoneDevice';
 import { openTab } from '../support/phoneForm';
@@ -52,15 +52,8 @@ const createLibrary = async tenant => {
   return { groupId, folder };
 };
 
-const createHelpers = page => ({
-  pressButton: name => page.getByRole('button', { name }).first().click(),
-  checkOnceShown: async text => {
-    await expect(
-      page.getByText(text).filter({ visible: true }).first(),
-    ).toBeVisible();
-    expect(await findAccessibilityViolations(page)).toEqual([]);
-  },
-});
+const pressButton = (page, name) =>
+  page.getByRole('button', { name }).first().click();
 
 for (const colorScheme of ['light', 'dark']) {
   test(`the portal's files and contacts are accessible in ${colorScheme} mode`, async ({
@@ -70,43 +63,42 @@ for (const colorScheme of ['light', 'dark']) {
     test.slow();
     await createLibrary(tenant);
     const page = await openPortal(tenant.admin, { colorScheme });
-    const { pressButton, checkOnceShown } = createHelpers(page);
 
     await openSection(page, 'Folders & files');
-    await pressButton('Manuals 4');
-    await pressButton('Boilers 4');
+    await pressButton(page, 'Manuals 4');
+    await pressButton(page, 'Boilers 4');
     // The first upload fails, and the second never ends.
     await page.route('**/blobs/*', () => {});
     await page.route('**/blobs/*', route => route.abort(), { times: 1 });
     const uploads = ['Flue layout.jpg', 'Guide.pdf'].map(name =>
       createFile(name, Buffer.from(name)),
     );
-    await chooseFiles(page, () => pressButton('Upload files'), uploads);
-    await checkOnceShown('Upload failed');
+    await chooseFiles(page, () => pressButton(page, 'Upload files'), uploads);
+    await expectAccessibleOnceShown(page, 'Upload failed');
     await chooseMenuItem(page, 'Prices.xlsx', 'Move');
-    await checkOnceShown('Move to');
+    await expectAccessibleOnceShown(page, 'Move to');
     await page.keyboard.press('Escape');
 
     await openSection(page, 'Contacts');
-    await pressButton('Customers');
-    await checkOnceShown('Technicians');
+    await pressButton(page, 'Customers');
+    await expectAccessibleOnceShown(page, 'Technicians');
     await page.getByRole('checkbox').nth(1).click();
-    await checkOnceShown('1 selected');
-    await pressButton('Maja Lindqvist');
-    await checkOnceShown('Edit contact');
+    await expectAccessibleOnceShown(page, '1 selected');
+    await pressButton(page, 'Maja Lindqvist');
+    await expectAccessibleOnceShown(page, 'Edit contact');
     await page.keyboard.press('Escape');
 
-    await pressButton('Import');
+    await pressButton(page, 'Import');
     await chooseFiles(
       page,
-      () => pressButton('Drop a file here'),
+      () => pressButton(page, 'Drop a file here'),
       createFile('Kunden.csv', Buffer.from(CSV_TEXT, 'latin1')),
     );
-    await checkOnceShown('Text encoding');
-    await pressButton('Read as Western European');
-    await checkOnceShown('Check the columns');
-    await pressButton('Next');
-    await checkOnceShown('Check the contacts');
+    await expectAccessibleOnceShown(page, 'Text encoding');
+    await pressButton(page, 'Read as Western European');
+    await expectAccessibleOnceShown(page, 'Check the columns');
+    await pressButton(page, 'Next');
+    await expectAccessibleOnceShown(page, 'Check the contacts');
   });
 
   test(`the phone's documents and contacts are accessible in ${colorScheme} mode`, async ({
@@ -117,12 +109,11 @@ for (const colorScheme of ['light', 'dark']) {
     const { groupId, folder } = await createLibrary(tenant);
     const member = await tenant.createMember({ groupIds: [groupId] });
     const page = await openPhone(member, { colorScheme });
-    const { pressButton, checkOnceShown } = createHelpers(page);
 
     await openTab(page, 'Documents');
-    await pressButton('Manuals');
-    await pressButton('Boilers');
-    await checkOnceShown('4 on this device');
+    await pressButton(page, 'Manuals');
+    await pressButton(page, 'Boilers');
+    await expectAccessibleOnceShown(page, '4 on this device');
     await page.evaluate(() =>
       window.phoneControls.setNetworkState({ isMetered: true }),
     );
@@ -131,20 +122,20 @@ for (const colorScheme of ['light', 'dark']) {
     }
     await page.route('**/blobs/*', () => {});
     await page.route('**/blobs/*', route => route.abort(), { times: 1 });
-    await pressButton('Download Gas safety.pdf');
-    await pressButton('Download Fault codes.pdf');
-    await checkOnceShown('Download failed.');
+    await pressButton(page, 'Download Gas safety.pdf');
+    await pressButton(page, 'Download Fault codes.pdf');
+    await expectAccessibleOnceShown(page, 'Download failed.');
     await setOffline(page, true);
-    await checkOnceShown('Available when online.');
+    await expectAccessibleOnceShown(page, 'Available when online.');
     await setOffline(page, false);
 
     await openTab(page, 'Contacts');
-    await checkOnceShown('Maja Lindqvist');
-    await pressButton('Maja Lindqvist');
-    await checkOnceShown('Kept by your office');
-    await pressButton('Back');
+    await expectAccessibleOnceShown(page, 'Maja Lindqvist');
+    await pressButton(page, 'Maja Lindqvist');
+    await expectAccessibleOnceShown(page, 'Kept by your office');
+    await pressButton(page, 'Back');
     await openTab(page, 'Settings');
-    await pressButton('Downloaded files');
-    await checkOnceShown('Use mobile data');
+    await pressButton(page, 'Downloaded files');
+    await expectAccessibleOnceShown(page, 'Use mobile data');
   });
 }

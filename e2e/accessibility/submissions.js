@@ -12,8 +12,8 @@ import {
   uploadTestImage,
 } from '../../dev/testing/testSubmissions';
 import { createCorrection } from '../../src/Core/form';
-import { findAccessibilityViolations } from '../support/findAccessibilityViolations';
-import { expect, test } from '../support/fixtures';
+import { expectAccessibleOnceShown } from '../support/expectAccessibleOnceShown';
+import { test } from '../support/fixtures';
 
 const sendSubmissions = async ({ app, publishForm }) => {
   const form = await publishForm({
@@ -53,27 +53,23 @@ for (const colorScheme of ['light', 'dark']) {
     const page = await openPortal(tenant.admin, { colorScheme });
     const pressButton = name =>
       page.getByRole('button', { name }).first().click();
-    const checkOnceShown = async text => {
-      await expect(page.getByText(text).first()).toBeVisible();
-      expect(await findAccessibilityViolations(page)).toEqual([]);
-    };
 
-    await checkOnceShown('Latest submissions');
+    await expectAccessibleOnceShown(page, 'Latest submissions');
     await pressButton('View all');
     await page.getByRole('checkbox').first().click();
-    await checkOnceShown('3 selected');
+    await expectAccessibleOnceShown(page, '3 selected');
     await page.getByRole('row').filter({ hasText: 'Replaced' }).click();
-    await checkOnceShown(SAMPLE_SIGNER.signerName);
+    await expectAccessibleOnceShown(page, SAMPLE_SIGNER.signerName);
     await pressButton('Enlarge Photos');
-    await checkOnceShown('Photos, photo 1');
+    await expectAccessibleOnceShown(page, 'Photos, photo 1');
     await page.keyboard.press('Escape');
     await page.getByRole('row').filter({ hasText: 'Correction' }).click();
-    await checkOnceShown('Correction of report');
+    await expectAccessibleOnceShown(page, 'Correction of report');
     await pressButton('Export CSV');
-    await checkOnceShown('Export finished');
+    await expectAccessibleOnceShown(page, 'Export finished');
     await pressButton('Done');
     await page.getByRole('combobox', { name: 'Period' }).click();
     await page.getByRole('option', { name: 'Choose dates' }).click();
-    await checkOnceShown('Received between');
+    await expectAccessibleOnceShown(page, 'Received between');
   });
 }
