@@ -12,6 +12,7 @@ import Button from './Button';
 import ErrorBanner from './ErrorBanner';
 import IconButton from './IconButton';
 import Text from './Text';
+import ToastHost from './ToastHost';
 
 /**
  * A modal dialog with `actions` (Button props, primary last). A press outside
@@ -89,6 +90,7 @@ const Dialog = ({
           </View>
         </View>
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 };

@@ -1,6 +1,11 @@
+import { useContext, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {
+  ToastActionsContext,
+  ToastStateContext,
+} from '../Context/ToastContext';
 import { makeStyles, useTheme } from '../Themes';
 import Icon from './Icon';
 import Text from './Text';
@@ -52,10 +57,13 @@ const ToastMessage = ({
 
 const TOAST_CONFIG = { message: props => <ToastMessage {...props} /> };
 
-/** Draws the toasts of `useToast`. */
-const ToastHost = () => {
+const AnimatedToast = ({ toast, onHide }) => {
   const insets = useSafeAreaInsets();
   const { density } = useTheme();
+
+  useEffect(() => {
+    Toast.show({ text1: toast.message, props: toast });
+  }, [toast]);
 
   return (
     <Toast
@@ -63,8 +71,23 @@ const ToastHost = () => {
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_OFFSETS[density]}
+      autoHide={false}
+      onHide={onHide}
     />
   );
+};
+
+/** Draws the toasts of `useToast`, unless another host has mounted since. */
+const ToastHost = () => {
+  const hostId = useId();
+  const { registerHost, hideToast } = useContext(ToastActionsContext);
+  const { toast, activeHostId } = useContext(ToastStateContext);
+
+  useEffect(() => registerHost(hostId), [registerHost, hostId]);
+
+  return toast && hostId === activeHostId ? (
+    <AnimatedToast toast={toast} onHide={hideToast} />
+  ) : null;
 };
 
 const useStyles = makeStyles(({ colors, spacing, radii, sizes, shadows }) => ({

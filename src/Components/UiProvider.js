@@ -7,6 +7,7 @@ import ConfirmProvider from './ConfirmProvider';
 import ErrorBoundary from './ErrorBoundary';
 import PreferencesProvider from './PreferencesProvider';
 import ToastHost from './ToastHost';
+import ToastProvider from './ToastProvider';
 
 const AppThemeProvider = ({ children }) => {
   const { kind } = usePlatform();
@@ -38,7 +39,9 @@ const AppSurface = ({ children }) => {
 const UiProvider = ({ children }) => (
   <PreferencesProvider>
     <AppThemeProvider>
-      <AppSurface>{children}</AppSurface>
+      <ToastProvider>
+        <AppSurface>{children}</AppSurface>
+      </ToastProvider>
     </AppThemeProvider>
   </PreferencesProvider>
 );

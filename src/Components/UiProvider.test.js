@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { createNodePlatform } from '../../dev/fakes/createNodePlatform';
 import {
   renderHookWithProviders,
@@ -60,6 +61,23 @@ describe('UiProvider', () => {
 
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Row deleted')).toBeNull();
+  });
+
+  test('moves a toast into a dialog while the dialog is open', async () => {
+    const hooks = await renderHookWithProviders(() => ({
+      ...useToast(),
+      confirm: useConfirm(),
+    }));
+    act(() => hooks.current.showToast('Published'));
+    act(() => {
+      hooks.current.confirm({ title: 'Share?', confirmTitle: 'Yes' });
+    });
+    expect(
+      within(screen.UNSAFE_getByType(Modal)).getByText('Published'),
+    ).toBeOnTheScreen();
+
+    pressButton('Yes');
+    expect(screen.getByText('Published')).toBeOnTheScreen();
   });
 
   test('reports a render error and offers to retry', async () => {
