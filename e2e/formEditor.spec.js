@@ -7,6 +7,7 @@ import { loadFormForEditing, saveFormDraft } from '../src/Controllers/forms';
 import { expect, test as baseTest } from './support/fixtures';
 import {
   addField,
+  createFormInPortal,
   getButton,
   getFieldList,
   getInput,
@@ -254,4 +255,27 @@ test.describe('after another admin has saved', () => {
       .poll(() => readStoredLabels(tenant, form))
       .toEqual([...LABELS, 'Mine']);
   });
+});
+
+test('a sheet opens inside the phone preview, and a press outside closes it', async ({
+  tenant,
+  openPortal,
+}) => {
+  const portal = await openPortal(tenant.admin);
+  await createFormInPortal(portal, 'Repairs', 'Repair order');
+  await portal.getByRole('switch', { name: 'Preview' }).click();
+  const preview = portal.getByRole('region', { name: 'Phone preview' });
+  await getButton(preview, 'Add row').first().click();
+  const saveButton = getButton(portal, 'Save row');
+  await expect(saveButton).toBeInViewport();
+
+  const previewBox = await preview.boundingBox();
+  const buttonBox = await saveButton.boundingBox();
+  expect(buttonBox.x).toBeGreaterThan(previewBox.x);
+  expect(buttonBox.x + buttonBox.width).toBeLessThan(
+    previewBox.x + previewBox.width,
+  );
+
+  await portal.mouse.click(previewBox.x - 50, previewBox.y + 50);
+  await expect(saveButton).toHaveCount(0);
 });

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { OverlayFrameContext } from '../../../Context/OverlayFrameContext';
 import { usePlatform } from '../../../Context/PlatformContext';
 import useAction from '../../../Hooks/useAction';
 import useErrorText from '../../../Hooks/useErrorText';
@@ -23,7 +24,8 @@ const SignatureOverlay = ({ field, onSign, onClose }) => {
   const { clock, components } = usePlatform();
   const { attachments, hasInvalidAnswers } = useFormContext();
   const getErrorText = useErrorText();
-  const { width, height } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
+  const { width, height } = useContext(OverlayFrameContext) ?? windowSize;
   const styles = useStyles();
   const padRef = useRef(null);
   const [isFormIncomplete] = useState(hasInvalidAnswers);

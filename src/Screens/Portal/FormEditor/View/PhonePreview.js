@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../../Components/Button';
 import FormRenderer from '../../../../Components/FormFields/FormRenderer';
+import OverlayFrame from '../../../../Components/Portal/OverlayFrame';
 import Text from '../../../../Components/Text';
 import TouchDensity from '../../../../Components/TouchDensity';
 import { usePlatform } from '../../../../Context/PlatformContext';
@@ -12,6 +13,9 @@ import useToast from '../../../../Hooks/useToast';
 import { selectFormContacts } from '../../../../Redux/formContactSelectors';
 import { makeStyles } from '../../../../Themes';
 import { useEditor } from '../EditorContext';
+
+const BEZEL_WIDTH = 8;
+const SCREEN_RADIUS = 28;
 
 const PreviewForm = ({ schema, selectedFieldId, onReset }) => {
   const { t } = useTranslation('editor');
@@ -72,27 +76,33 @@ const PhonePreview = () => {
   return (
     <View role="region" aria-label={t('preview.title')} style={styles.pane}>
       <View style={styles.phone}>
-        <View style={styles.header}>
-          <Text
-            variant="header"
-            color="onHeader"
-            align="center"
-            numberOfLines={1}
-          >
-            {content.name}
-          </Text>
-          <Text variant="captionSmall" color="onHeaderSecondary" align="center">
-            {t('preview.subtitle')}
-          </Text>
-        </View>
-        <TouchDensity>
-          <PreviewForm
-            key={JSON.stringify([resetCount, defaults])}
-            schema={schema}
-            selectedFieldId={(selection?.table ?? selection?.field)?.id}
-            onReset={() => setResetCount(resetCount + 1)}
-          />
-        </TouchDensity>
+        <OverlayFrame borderRadius={SCREEN_RADIUS} style={styles.screen}>
+          <View style={styles.header}>
+            <Text
+              variant="header"
+              color="onHeader"
+              align="center"
+              numberOfLines={1}
+            >
+              {content.name}
+            </Text>
+            <Text
+              variant="captionSmall"
+              color="onHeaderSecondary"
+              align="center"
+            >
+              {t('preview.subtitle')}
+            </Text>
+          </View>
+          <TouchDensity>
+            <PreviewForm
+              key={JSON.stringify([resetCount, defaults])}
+              schema={schema}
+              selectedFieldId={(selection?.table ?? selection?.field)?.id}
+              onReset={() => setResetCount(resetCount + 1)}
+            />
+          </TouchDensity>
+        </OverlayFrame>
       </View>
     </View>
   );
@@ -110,12 +120,13 @@ const useStyles = makeStyles(({ colors, spacing, sizes }) => ({
     width: '100%',
     maxWidth: 376,
     maxHeight: 820,
-    borderRadius: 36,
-    borderWidth: 8,
+    borderRadius: SCREEN_RADIUS + BEZEL_WIDTH,
+    borderWidth: BEZEL_WIDTH,
     borderColor: colors.inverseSurface,
     backgroundColor: colors.background,
     overflow: 'hidden',
   },
+  screen: { flex: 1 },
   header: {
     padding: spacing.md,
     paddingTop: spacing.lg,

@@ -6,13 +6,15 @@ import Divider from '../../../../Components/Divider';
 import EmptyState from '../../../../Components/EmptyState';
 import ErrorState from '../../../../Components/ErrorState';
 import FormRenderer from '../../../../Components/FormFields/FormRenderer';
+import OverlayFrame from '../../../../Components/Portal/OverlayFrame';
 import Spinner from '../../../../Components/Spinner';
 import Text from '../../../../Components/Text';
 import { selectFormContacts } from '../../../../Redux/formContactSelectors';
-import { makeStyles } from '../../../../Themes';
+import { makeStyles, useTheme } from '../../../../Themes';
 
 const PrefillPanel = ({ editor, formRef }) => {
   const { t } = useTranslation('tasks');
+  const { radii } = useTheme();
   const styles = useStyles();
   const { input, schema, options } = editor;
   const contacts = useSelector(
@@ -49,22 +51,25 @@ const PrefillPanel = ({ editor, formRef }) => {
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <View style={styles.header}>
-        <Text variant="bodyLargeStrong" headingLevel={2}>
-          {t('editor.answers')}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {t('editor.answersHint')}
-        </Text>
-      </View>
-      <Divider />
-      {renderContent()}
+      <OverlayFrame borderRadius={radii.card} style={styles.frame}>
+        <View style={styles.header}>
+          <Text variant="bodyLargeStrong" headingLevel={2}>
+            {t('editor.answers')}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('editor.answersHint')}
+          </Text>
+        </View>
+        <Divider />
+        {renderContent()}
+      </OverlayFrame>
     </Card>
   );
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
   card: { flex: 3, overflow: 'hidden' },
+  frame: { flex: 1 },
   header: { padding: spacing.lg },
 }));
 
