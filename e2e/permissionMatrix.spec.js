@@ -78,3 +78,16 @@ test('the keyboard reaches and changes a cell outside the viewport', async ({
   await expect(lastCell).toBeFocused();
   await expect(lastCell).toBeInViewport();
 });
+
+test("another admin's change appears in the open matrix", async ({
+  tenant,
+  openPortal,
+}) => {
+  const { group, form } = await createFieldTeam(tenant);
+  const portal = await openPortal(tenant.admin);
+  await openTeamTab(portal, 'Rights');
+  await expect(getLevelPicker(portal, FORM_CELL)).toHaveText(/Use/);
+  await tenant.setPermission(group.id, 'form', form.id, 'manage');
+
+  await expect(getLevelPicker(portal, FORM_CELL)).toHaveText(/Manage/);
+});

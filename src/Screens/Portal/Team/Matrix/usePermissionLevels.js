@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   loadPermissionLevels,
   setPermission,
@@ -7,10 +7,11 @@ import {
 import { getPermissionKey } from '../../../../Core/team/permissionMatrix';
 import useLoader from '../../../../Hooks/useLoader';
 import useToast from '../../../../Hooks/useToast';
+import { selectNotificationCount } from '../../../../Redux/selectors';
 
 /**
- * Loads the levels of all groups. A change shows at once, is sent after the
- * changes before it, and is withdrawn with a toast if the server refuses it.
+ * Loads the levels of all groups and keeps them current. A change shows at once, is
+ * sent after the changes before it, and is withdrawn with a toast if the server refuses it.
  * `saveStatus` is null, 'saving', 'saved' or 'failed'.
  */
 const usePermissionLevels = () => {
@@ -25,6 +26,7 @@ const usePermissionLevels = () => {
     ...loader
   } = useLoader(
     useCallback(() => dispatch(loadPermissionLevels()), [dispatch]),
+    useSelector(selectNotificationCount),
   );
 
   const getLevel = permissionKey => {
@@ -56,6 +58,8 @@ const usePermissionLevels = () => {
 
   return {
     ...loader,
+    // A failed reload keeps the matrix; the next notification reloads it.
+    error: levels ? null : loader.error,
     getLevel,
     changeLevel,
     saveStatus: pendingChanges.length > 0 ? 'saving' : outcome,
