@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useAction from '../Hooks/useAction';
+import useDiscardConfirmation from '../Hooks/useDiscardConfirmation';
 import Dialog from './Dialog';
 import TextField from './TextField';
 
@@ -17,6 +18,9 @@ const OpenPromptDialog = ({
   const [text, setText] = useState(initialValue);
   const [isValidated, setIsValidated] = useState(false);
   const isBlank = text.trim() === '';
+  const confirmDiscard = useDiscardConfirmation(
+    Boolean(textFieldProps.multiline) && text !== initialValue,
+  );
 
   const submission = useAction(async () => {
     setIsValidated(true);
@@ -31,7 +35,7 @@ const OpenPromptDialog = ({
       title={title}
       message={message}
       error={submission.error}
-      onClose={onClose}
+      onClose={() => confirmDiscard(onClose)}
       actions={[
         { title: t('cancel'), onPress: onClose },
         {

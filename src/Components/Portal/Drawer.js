@@ -7,7 +7,7 @@ import Text from '../Text';
 
 const MIN_WINDOW_WIDTH_FOR_SPLIT = 1280;
 
-/** A panel at the right of a Page. It takes the focus when it opens; Escape closes it. */
+/** A panel at the right of a Page. It takes the focus until it closes; Escape closes it. */
 const Drawer = ({
   title,
   subtitle,
@@ -23,10 +23,18 @@ const Drawer = ({
   const panelRef = useRef(null);
 
   useEffect(() => {
-    panelRef.current?.focus();
+    const { ownerDocument } = panelRef.current;
+    const opener = ownerDocument.activeElement;
+    panelRef.current.focus();
+    return () => {
+      if (ownerDocument.activeElement === ownerDocument.body) {
+        opener.focus();
+      }
+    };
   }, []);
 
-  const handleKeyDown = event => {
+  // A Modal closes on keyup, so a dialog opened on keydown would close again at once.
+  const handleKeyUp = event => {
     // Events of a dialog that the drawer renders bubble here through React's tree.
     if (event.key === 'Escape' && event.currentTarget.contains(event.target)) {
       onClose();
@@ -39,7 +47,7 @@ const Drawer = ({
       role="complementary"
       aria-label={title}
       tabIndex={-1}
-      onKeyDown={handleKeyDown}
+      onKeyUp={handleKeyUp}
       style={[styles.drawer, isOverlay && styles.overlay, style]}
     >
       <View style={styles.header}>

@@ -7,6 +7,7 @@ import ErrorState from '../../../Components/ErrorState';
 import Page from '../../../Components/Portal/Page';
 import Tabs from '../../../Components/Portal/Tabs';
 import SkeletonList from '../../../Components/SkeletonList';
+import useDiscardConfirmation from '../../../Hooks/useDiscardConfirmation';
 import { selectIsTrialEnded } from '../../../Redux/selectors';
 import PermissionsTab from './Matrix/PermissionsTab';
 import SaveStatus from './Matrix/SaveStatus';
@@ -25,6 +26,9 @@ const TeamScreen = ({ navigation, route }) => {
   const isTrialEnded = useSelector(selectIsTrialEnded);
   const { data: team, error, isLoading, reload } = useTeam();
   const [openUserId, setOpenUserId] = useState(null);
+  // A copy of the open user from the first edit on, so that it keeps the revision that was edited.
+  const [userDraft, setUserDraft] = useState(null);
+  const confirmDiscard = useDiscardConfirmation(userDraft !== null);
   const [editedGroup, setEditedGroup] = useState(null);
   const [saveStatus, setSaveStatus] = useState(null);
   const tab = TABS.includes(route.params?.tab) ? route.params.tab : TABS[0];
@@ -33,6 +37,26 @@ const TeamScreen = ({ navigation, route }) => {
   const counts = { users: team?.users.length, groups: team?.groups.length };
   const canAdd = Boolean(team) && !isTrialEnded;
   const createGroup = () => setEditedGroup(NEW_GROUP);
+
+  const replaceOpenUser = userId => {
+    setUserDraft(null);
+    setOpenUserId(userId);
+  };
+
+  const requestOpenUser = userId => {
+    if (userId !== openUserId) {
+      confirmDiscard(() => replaceOpenUser(userId));
+    }
+  };
+
+  const requestTab = nextTab => {
+    if (nextTab !== tab) {
+      confirmDiscard(() => {
+        replaceOpenUser(null);
+        navigation.setParams({ tab: nextTab });
+      });
+    }
+  };
 
   const renderTab = () => {
     if (tab === 'groups') {
@@ -57,7 +81,11 @@ const TeamScreen = ({ navigation, route }) => {
     return (
       <>
         <InvitationTable team={team} onChanged={reload} />
-        <UserTable team={team} openUserId={openUserId} onOpen={setOpenUserId} />
+        <UserTable
+          team={team}
+          openUserId={openUserId}
+          onOpen={requestOpenUser}
+        />
       </>
     );
   };
@@ -92,8 +120,10 @@ const TeamScreen = ({ navigation, route }) => {
             key={openUser.id}
             user={openUser}
             groups={team.groups}
+            draft={userDraft}
+            onDraftChange={setUserDraft}
             onChanged={reload}
-            onClose={() => setOpenUserId(null)}
+            onClose={() => requestOpenUser(null)}
           />
         )
       }
@@ -106,7 +136,7 @@ const TeamScreen = ({ navigation, route }) => {
           count: counts[value],
         }))}
         value={tab}
-        onChange={value => navigation.setParams({ tab: value })}
+        onChange={requestTab}
         trailing={tab === 'rights' && <SaveStatus status={saveStatus} />}
       />
       {isLoading && <SkeletonList rowCount={6} />}

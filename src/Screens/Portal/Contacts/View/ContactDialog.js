@@ -15,7 +15,7 @@ import {
 } from '../../../../Core/contacts/contact';
 import { createId } from '../../../../Core/crypto';
 import useAction from '../../../../Hooks/useAction';
-import useConfirm from '../../../../Hooks/useConfirm';
+import useDiscardConfirmation from '../../../../Hooks/useDiscardConfirmation';
 import useLeaveGuard from '../../../../Hooks/useLeaveGuard';
 import useToast from '../../../../Hooks/useToast';
 import { selectRecord } from '../../../../Redux/selectors';
@@ -32,7 +32,6 @@ const ContactDialog = ({
   const { t } = useTranslation('contacts');
   const dispatch = useDispatch();
   const platform = usePlatform();
-  const confirm = useConfirm();
   const { showToast } = useToast();
   const [id] = useState(() => contact?.id ?? createId(platform.crypto));
   const [initialValues] = useState(() => ({
@@ -69,20 +68,8 @@ const ContactDialog = ({
     }
   });
 
-  const close = async () => {
-    const isConfirmed =
-      !isChanged ||
-      (await confirm({
-        title: t('editor.discardTitle'),
-        message: t('editor.discardMessage'),
-        confirmTitle: t('editor.discard'),
-        cancelTitle: t('editor.keepEditing'),
-        isDanger: true,
-      }));
-    if (isConfirmed) {
-      onClose();
-    }
-  };
+  const confirmDiscard = useDiscardConfirmation(isChanged);
+  const close = () => confirmDiscard(onClose);
 
   const isOutdated =
     !save.isPending && latestContact?.revision > contact?.revision;

@@ -5,7 +5,7 @@ import Button from '../../../../Components/Button';
 import ErrorBanner from '../../../../Components/ErrorBanner';
 import Page from '../../../../Components/Portal/Page';
 import useAction from '../../../../Hooks/useAction';
-import useConfirm from '../../../../Hooks/useConfirm';
+import useDiscardConfirmation from '../../../../Hooks/useDiscardConfirmation';
 import useLeaveGuard from '../../../../Hooks/useLeaveGuard';
 import useToast from '../../../../Hooks/useToast';
 import { makeStyles } from '../../../../Themes';
@@ -21,7 +21,6 @@ const TaskEditor = ({
   onClose,
 }) => {
   const { t } = useTranslation('tasks');
-  const confirm = useConfirm();
   const { showToast } = useToast();
   const styles = useStyles();
   const editor = useTaskEditor({ sourceTask, isEditing, forms });
@@ -44,19 +43,8 @@ const TaskEditor = ({
     onClose();
   });
 
-  const requestClose = async () => {
-    const isConfirmed =
-      !editor.isChanged ||
-      (await confirm({
-        title: t('editor.discard.title'),
-        message: t('editor.discard.message'),
-        confirmTitle: t('editor.discard.confirm'),
-        isDanger: true,
-      }));
-    if (isConfirmed) {
-      onClose();
-    }
-  };
+  const confirmDiscard = useDiscardConfirmation(editor.isChanged);
+  const requestClose = () => confirmDiscard(onClose);
 
   return (
     <Page

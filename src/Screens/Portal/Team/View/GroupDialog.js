@@ -7,6 +7,7 @@ import TextField from '../../../../Components/TextField';
 import { saveGroup } from '../../../../Controllers/team/groups';
 import { MAX_NAME_LENGTH } from '../../../../Core/credentials';
 import useAction from '../../../../Hooks/useAction';
+import useDiscardConfirmation from '../../../../Hooks/useDiscardConfirmation';
 import useErrorText from '../../../../Hooks/useErrorText';
 
 export const NEW_GROUP = { name: '', memberIds: [] };
@@ -19,6 +20,9 @@ const GroupDialog = ({ group, users, onSaved, onClose }) => {
   const [name, setName] = useState(group.name);
   const [memberIds, setMemberIds] = useState(group.memberIds);
   const [isValidated, setIsValidated] = useState(false);
+  const confirmDiscard = useDiscardConfirmation(
+    name !== group.name || memberIds !== group.memberIds,
+  );
   const userOptions = useMemo(
     () =>
       users.map(user => ({
@@ -51,7 +55,7 @@ const GroupDialog = ({ group, users, onSaved, onClose }) => {
       message={t('groups.message')}
       width={480}
       error={isNameTaken ? null : saving.error}
-      onClose={onClose}
+      onClose={() => confirmDiscard(onClose)}
       actions={[
         { title: t('common:cancel'), onPress: onClose },
         {

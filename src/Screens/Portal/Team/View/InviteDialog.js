@@ -11,6 +11,7 @@ import {
   parseEmailList,
 } from '../../../../Core/team/emailList';
 import useAction from '../../../../Hooks/useAction';
+import useDiscardConfirmation from '../../../../Hooks/useDiscardConfirmation';
 import useToast from '../../../../Hooks/useToast';
 import { SUPPORTED_LANGUAGES } from '../../../../Locales';
 import MembershipFields from './MembershipFields';
@@ -68,6 +69,7 @@ const InviteDialog = ({ groups, onInvited, onClose }) => {
   const [partialResult, setPartialResult] = useState(null);
   const list = useMemo(() => parseEmailList(text), [text]);
   const listError = getListError(t, list);
+  const confirmDiscard = useDiscardConfirmation(text.trim() !== '');
 
   const sending = useAction(async () => {
     setIsValidated(true);
@@ -95,7 +97,7 @@ const InviteDialog = ({ groups, onInvited, onClose }) => {
       message={t('invite.message')}
       width={520}
       error={sending.error}
-      onClose={onClose}
+      onClose={() => confirmDiscard(onClose)}
       actions={[
         { title: t('common:cancel'), onPress: onClose },
         {

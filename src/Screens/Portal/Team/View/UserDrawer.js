@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../../Components/Button';
@@ -16,8 +15,15 @@ import { makeStyles } from '../../../../Themes';
 import DeviceList from './DeviceList';
 import MembershipFields from './MembershipFields';
 
-/** One user's role, groups and devices, with deactivation. */
-const UserDrawer = ({ user, groups, onChanged, onClose }) => {
+/** One user's role, groups and devices, with deactivation. `draft` is the edited user, or null. */
+const UserDrawer = ({
+  user,
+  groups,
+  draft,
+  onDraftChange,
+  onChanged,
+  onClose,
+}) => {
   const { t } = useTranslation('team');
   const dispatch = useDispatch();
   const confirm = useConfirm();
@@ -25,8 +31,6 @@ const UserDrawer = ({ user, groups, onChanged, onClose }) => {
   const { showToast } = useToast();
   const isSelf = useSelector(selectUser).id === user.id;
   const isTrialEnded = useSelector(selectIsTrialEnded);
-  // A copy of the user from the first edit on, so that it keeps the revision that was edited.
-  const [draft, setDraft] = useState(null);
   const name = user.displayName;
   useLeaveGuard(draft !== null);
 
@@ -44,7 +48,7 @@ const UserDrawer = ({ user, groups, onChanged, onClose }) => {
     }
     await dispatch(updateUser(user.id, draft));
     await onChanged();
-    setDraft(null);
+    onDraftChange(null);
     showToast(t('users.saved', { name }));
   });
 
@@ -109,7 +113,7 @@ const UserDrawer = ({ user, groups, onChanged, onClose }) => {
       <MembershipFields
         groups={groups}
         value={draft ?? user}
-        onChange={setDraft}
+        onChange={onDraftChange}
         isDisabled={isTrialEnded}
       />
       <ErrorBanner error={saving.error} />
