@@ -7,7 +7,7 @@ import { compareText } from '../Core/format';
 import {
   selectContactGroups,
   selectContacts,
-  selectHasPermission,
+  selectCanManage,
 } from './selectors';
 
 // A change to one contact must not normalise the text of all others again.
@@ -28,5 +28,5 @@ export const selectSortedContactGroups = createSelector(
 /** Returns a new array on each call; compare with `shallowEqual`. */
 export const selectManagedContactGroups = state =>
   selectSortedContactGroups(state).filter(group =>
-    selectHasPermission(state, 'contactGroup', group.id, 'manage'),
+    selectCanManage(state, 'contactGroup', group.id),
   );

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { MAX_FOLDER_DEPTH } from '../../Core/limits';
-import { selectIsAdmin } from './sessionSelectors';
+import { selectIsAdmin, selectIsTrialEnded } from './sessionSelectors';
 
 /** @returns {import('../../API/generated/data-contracts').EffectivePermission[]} */
 export const selectPermissions = state => state.sync.permissions;
@@ -30,3 +30,8 @@ const selectLevel = (state, targetType, targetId, depth = 0) => {
 export const selectHasPermission = (state, targetType, targetId, level) =>
   selectIsAdmin(state) ||
   [level, 'manage'].includes(selectLevel(state, targetType, targetId));
+
+/** Reports whether the user may change a target now: with `manage`, and not after the trial. */
+export const selectCanManage = (state, targetType, targetId) =>
+  !selectIsTrialEnded(state) &&
+  selectHasPermission(state, targetType, targetId, 'manage');

@@ -12,7 +12,11 @@ import {
   selectManagedContactGroups,
   selectSortedContactGroups,
 } from '../../../Redux/contactSelectors';
-import { selectContacts, selectIsAdmin } from '../../../Redux/selectors';
+import {
+  selectContacts,
+  selectIsAdmin,
+  selectIsTrialEnded,
+} from '../../../Redux/selectors';
 import { makeStyles } from '../../../Themes';
 import FirstSyncGate from '../../FirstSyncGate';
 import useGroupActions from './useGroupActions';
@@ -27,6 +31,7 @@ const ContactsScreen = () => {
   const getName = useRecordName();
   const styles = useStyles();
   const isAdmin = useSelector(selectIsAdmin);
+  const isTrialEnded = useSelector(selectIsTrialEnded);
   const groups = useSelector(selectSortedContactGroups);
   const managedGroups = useSelector(selectManagedContactGroups, shallowEqual);
   const contacts = useSelector(selectContacts);
@@ -41,6 +46,7 @@ const ContactsScreen = () => {
   });
 
   const group = groups.find(({ id }) => id === openedGroupId) ?? null;
+  const canCreateGroup = isAdmin && !isTrialEnded;
   const canAdd = managedGroups.length > 0;
   const defaultGroupId = (
     managedGroups.includes(group) ? group : managedGroups[0]
@@ -52,7 +58,7 @@ const ContactsScreen = () => {
 
   const actions = groups.length > 0 && (
     <>
-      {isAdmin && (
+      {canCreateGroup && (
         <Button
           title={t('group.new')}
           icon="folder-plus-outline"
@@ -93,7 +99,7 @@ const ContactsScreen = () => {
               title={t(isAdmin ? 'portal.emptyTitle' : 'empty.title')}
               message={t(isAdmin ? 'portal.emptyMessage' : 'empty.message')}
               action={
-                isAdmin && {
+                canCreateGroup && {
                   title: t('group.new'),
                   icon: 'plus',
                   onPress: groupActions.create,

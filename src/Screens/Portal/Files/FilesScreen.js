@@ -11,7 +11,11 @@ import { MAX_FOLDER_DEPTH } from '../../../Core/limits';
 import useReplacementConfirmation from '../../../Hooks/useReplacementConfirmation';
 import useToast from '../../../Hooks/useToast';
 import { selectFolderTree } from '../../../Redux/documentSelectors';
-import { selectHasPermission, selectIsAdmin } from '../../../Redux/selectors';
+import {
+  selectCanManage,
+  selectIsAdmin,
+  selectIsTrialEnded,
+} from '../../../Redux/selectors';
 import { makeStyles } from '../../../Themes';
 import FirstSyncGate from '../../FirstSyncGate';
 import useFolderActions from './useFolderActions';
@@ -29,11 +33,11 @@ const FilesScreen = ({ navigation, route }) => {
   const { root, nodesById } = useSelector(selectFolderTree);
   const node = nodesById.get(route.params?.folderId) ?? root;
   const isAdmin = useSelector(selectIsAdmin);
+  const isTrialEnded = useSelector(selectIsTrialEnded);
   const canManage = useSelector(
-    state =>
-      node !== root && selectHasPermission(state, 'folder', node.id, 'manage'),
+    state => node !== root && selectCanManage(state, 'folder', node.id),
   );
-  const canCreateFolder = isAdmin || canManage;
+  const canCreateFolder = (isAdmin && !isTrialEnded) || canManage;
 
   const openFolder = folderId =>
     navigation.setParams({ folderId: folderId ?? undefined });
@@ -83,7 +87,7 @@ const FilesScreen = ({ navigation, route }) => {
               title={t(isAdmin ? 'portal.emptyTitle' : 'empty.title')}
               message={t(isAdmin ? 'portal.emptyMessage' : 'empty.message')}
               action={
-                isAdmin && {
+                canCreateFolder && {
                   title: t('folder.createFirst'),
                   onPress: createFolder,
                 }

@@ -1,17 +1,12 @@
 import { useSelector } from 'react-redux';
-import {
-  selectHasPermission,
-  selectIsTrialEnded,
-} from '../../../Redux/selectors';
+import { selectCanManage } from '../../../Redux/selectors';
 
 /** Tells whether the user may review and delete all of `submissions` now. */
 const useCanReview = submissions =>
-  useSelector(
-    state =>
-      !selectIsTrialEnded(state) &&
-      submissions.every(({ formId }) =>
-        selectHasPermission(state, 'submissions', formId, 'manage'),
-      ),
+  useSelector(state =>
+    submissions.every(({ formId }) =>
+      selectCanManage(state, 'submissions', formId),
+    ),
   );
 
 export default useCanReview;

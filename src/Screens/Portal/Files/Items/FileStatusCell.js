@@ -5,7 +5,7 @@ import Menu from '../../../../Components/Portal/Menu';
 import StatusPill from '../../../../Components/StatusPill';
 import Text from '../../../../Components/Text';
 import useRecordName from '../../../../Hooks/useRecordName';
-import { selectHasPermission } from '../../../../Redux/selectors';
+import { selectCanManage } from '../../../../Redux/selectors';
 import { makeStyles } from '../../../../Themes';
 import TransferProgress from './TransferProgress';
 
@@ -14,7 +14,7 @@ const FileStatusCell = ({ file, fileActions }) => {
   const styles = useStyles();
   const name = useRecordName()(file);
   const canManage = useSelector(state =>
-    selectHasPermission(state, 'folder', file.folderId, 'manage'),
+    selectCanManage(state, 'folder', file.folderId),
   );
   const download = fileActions.downloads[file.id];
   const isReadable = !file.isUnreadable;

@@ -7,7 +7,7 @@ import Menu from '../../../../Components/Portal/Menu';
 import Text from '../../../../Components/Text';
 import Touchable from '../../../../Components/Touchable';
 import useRecordName from '../../../../Hooks/useRecordName';
-import { selectHasPermission } from '../../../../Redux/selectors';
+import { selectCanManage } from '../../../../Redux/selectors';
 import { makeStyles } from '../../../../Themes';
 
 const FolderTile = ({ node, folderActions, onOpen }) => {
@@ -15,7 +15,7 @@ const FolderTile = ({ node, folderActions, onOpen }) => {
   const styles = useStyles();
   const name = useRecordName()(node.folder);
   const canManage = useSelector(state =>
-    selectHasPermission(state, 'folder', node.id, 'manage'),
+    selectCanManage(state, 'folder', node.id),
   );
 
   const menuItems = [

@@ -13,7 +13,10 @@ import useAction from '../../../../Hooks/useAction';
 import useConfirm from '../../../../Hooks/useConfirm';
 import useFormatters from '../../../../Hooks/useFormatters';
 import useToast from '../../../../Hooks/useToast';
-import { selectSyncState } from '../../../../Redux/selectors';
+import {
+  selectIsTrialEnded,
+  selectSyncState,
+} from '../../../../Redux/selectors';
 import { makeStyles } from '../../../../Themes';
 
 const PAGE_SIZE = 50;
@@ -33,6 +36,7 @@ const TaskTable = ({ tasks, forms, onEdit, onDuplicate, ...tableProps }) => {
   const { formatDate, formatTime } = useFormatters();
   const styles = useStyles();
   const { hasSynced, errorCode } = useSelector(selectSyncState);
+  const isTrialEnded = useSelector(selectIsTrialEnded);
 
   const cancellation = useAction(
     async task => {
@@ -53,7 +57,9 @@ const TaskTable = ({ tasks, forms, onEdit, onDuplicate, ...tableProps }) => {
 
   const getName = task => task.formName ?? t('unavailableForm');
   const isAssignable = task =>
-    !task.isUnreadable && forms.some(form => form.id === task.formId);
+    !isTrialEnded &&
+    !task.isUnreadable &&
+    forms.some(form => form.id === task.formId);
   const isEditable = task => task.status === 'open' && isAssignable(task);
   const viewSubmission = ({ formId, submissionId }) =>
     navigation.navigate('Submissions', { formId, submissionId });
@@ -87,22 +93,23 @@ const TaskTable = ({ tasks, forms, onEdit, onDuplicate, ...tableProps }) => {
       title: t('actions.cancel'),
       icon: 'cancel',
       isDanger: true,
+      isDisabled: isTrialEnded,
       onPress: () => cancellation.run(task),
     },
   ];
 
   const renderName = task => {
-    const detail = task.isUnreadable
+    const subject = task.isUnreadable
       ? `${t('common:unreadable')} ${task.id}`
       : task.title || task.payload.note;
     return (
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={1}>
-          {getName(task)}
+          {subject || getName(task)}
         </Text>
-        {Boolean(detail) && (
+        {Boolean(subject) && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {detail}
+            {getName(task)}
           </Text>
         )}
       </View>
@@ -111,7 +118,7 @@ const TaskTable = ({ tasks, forms, onEdit, onDuplicate, ...tableProps }) => {
 
   const renderAssignee = task => (
     <View style={styles.assignee}>
-      <Avatar name={task.assigneeName} size={28} tone="auto" />
+      <Avatar name={task.assigneeName} size={28} />
       <Text variant="bodySmall" numberOfLines={1} style={styles.texts}>
         {task.assigneeName}
       </Text>
@@ -152,7 +159,7 @@ const TaskTable = ({ tasks, forms, onEdit, onDuplicate, ...tableProps }) => {
         {
           key: 'due',
           title: t('columns.due'),
-          width: 168,
+          width: 156,
           render: formatDueTime,
         },
         {
@@ -165,7 +172,8 @@ const TaskTable = ({ tasks, forms, onEdit, onDuplicate, ...tableProps }) => {
           key: 'actions',
           title: t('common:actions'),
           isTitleHidden: true,
-          width: 64,
+          width: 56,
+          align: 'right',
           render: renderMenu,
         },
       ]}
