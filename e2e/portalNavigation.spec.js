@@ -95,3 +95,58 @@ test('a select is searched and chosen by keyboard', async ({
   await expect(select).toBeFocused();
   await expect(portal.getByRole('listbox')).toHaveCount(0);
 });
+
+test('a page that cannot load offline says so and offers no reload', async ({
+  tenant,
+  openPortal,
+}) => {
+  const portal = await openPortal(tenant.admin);
+  await expect(portal.getByText('Getting started')).toBeVisible();
+  await portal.context().setOffline(true);
+  await openSection(portal, 'Tasks');
+
+  await expect(portal.getByText('No connection to the server')).toBeVisible();
+  await expect(getButton(portal, 'Retry')).toHaveCount(0);
+});
+
+test('the URL of a form that does not exist leads to the form list', async ({
+  stack,
+  tenant,
+  openPortal,
+}) => {
+  const portal = await openPortal(tenant.admin);
+  await portal.goto(`${stack.portalUrl}forms/${crypto.randomUUID()}`);
+  await getButton(portal, 'Show all forms').click();
+
+  await expect(portal).toHaveURL(`${stack.portalUrl}forms`);
+});
+
+test('truncated text and icon-only buttons have a tooltip', async ({
+  tenant,
+  openPortal,
+}) => {
+  const displayName = 'Maximiliane von Schönburg-Waldenburg-Hartenstein';
+  const portal = await openPortal(await tenant.createMember({ displayName }));
+  const name = portal.getByRole('navigation').getByText(displayName);
+  const button = getButton(portal.getByRole('navigation'), 'Sign out');
+  await name.hover();
+  await button.hover();
+
+  await expect(name).toHaveAttribute('title', displayName);
+  await expect(button).toHaveAttribute('title', 'Sign out');
+});
+
+test('a drawer returns the focus to the row that opened it', async ({
+  tenant,
+  openPortal,
+}) => {
+  await tenant.createMember({ displayName: 'Jonas Berg' });
+  const portal = await openPortal(tenant.admin);
+  await openSection(portal, 'Users & groups');
+  const rowButton = portal.getByRole('button', { name: 'Jonas Berg' });
+  await rowButton.press('Enter');
+  await expect(portal.getByRole('complementary')).toBeFocused();
+  await portal.keyboard.press('Escape');
+
+  await expect(rowButton).toBeFocused();
+});

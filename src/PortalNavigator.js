@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LINKING, ROUTES } from './Screens/Portal/routes';
 import createPageNavigator from './Screens/Portal/Shell/createPageNavigator';
 import SessionGate from './Screens/Portal/Shell/SessionGate';
+import useHoverTitles from './Screens/Portal/Shell/useHoverTitles';
 import { useTheme } from './Themes';
 
 const Pages = createPageNavigator();
@@ -16,6 +17,7 @@ const DOCUMENT_TITLE = {
 const PortalNavigator = () => {
   const { i18n } = useTranslation();
   const { mode } = useTheme();
+  useHoverTitles();
 
   // Screen readers, scroll bars and the browser's own pickers follow these.
   useEffect(() => {

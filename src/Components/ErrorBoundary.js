@@ -16,27 +16,30 @@ class RenderErrorCatcher extends Component {
   }
 
   render() {
-    const { children, title, message, onRetry } = this.props;
+    const { children, fallback, title, message, onRetry } = this.props;
     if (!this.state.hasFailed) {
       return children;
     }
     return (
-      <ErrorState
-        title={title}
-        message={message}
-        onRetry={onRetry ?? (() => this.setState({ hasFailed: false }))}
-      />
+      fallback ?? (
+        <ErrorState
+          title={title}
+          message={message}
+          onRetry={onRetry ?? (() => this.setState({ hasFailed: false }))}
+        />
+      )
     );
   }
 }
 
-/** Reports a render error and offers to retry: by `onRetry`, or by rendering again. */
-const ErrorBoundary = ({ onRetry, children }) => {
+/** Reports a render error, and shows `fallback` or offers to retry: by `onRetry`, or by rendering again. */
+const ErrorBoundary = ({ fallback, onRetry, children }) => {
   const { t } = useTranslation('common');
   const { errorReporter } = usePlatform();
 
   return (
     <RenderErrorCatcher
+      fallback={fallback}
       title={t('crash.title')}
       message={t('crash.message')}
       onRetry={onRetry}

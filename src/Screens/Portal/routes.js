@@ -36,7 +36,10 @@ export const ACCOUNT_ROUTES = [
   },
 ];
 
-/** Screens beside the sidebar. `section` names the sidebar entry if it is not the route's own. */
+/**
+ * Screens beside the sidebar. `section` names the sidebar entry if it is not the route's own.
+ * `isWide` collapses the sidebar in a laptop's window.
+ */
 export const WORKSPACE_ROUTES = [
   {
     name: 'Dashboard',
@@ -58,6 +61,7 @@ export const WORKSPACE_ROUTES = [
   {
     name: 'FormEditor',
     path: 'forms/:formId',
+    isWide: true,
     section: 'FormList',
     component: lazy(() => import('./FormEditor/FormEditorScreen')),
   },

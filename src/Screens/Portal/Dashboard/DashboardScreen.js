@@ -91,7 +91,12 @@ const DashboardScreen = ({ navigation: { navigate } }) => {
             <CountCards counts={data} navigate={navigate} style={styles.main} />
             <TrialCard style={styles.side} />
           </View>
-          <View style={styles.row}>
+          <View
+            style={[
+              styles.row,
+              data.latestSubmissions.length === 0 && styles.stepsFirst,
+            ]}
+          >
             <DailyChart
               days={data.submissionsPerDay.slice(-dayCount)}
               dayCount={dayCount}
@@ -118,6 +123,8 @@ const DashboardScreen = ({ navigation: { navigate } }) => {
 
 const useStyles = makeStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  // If the row wraps, the first steps go above the empty chart.
+  stepsFirst: { flexWrap: 'wrap-reverse' },
   main: { flexGrow: 2, flexShrink: 1, flexBasis: 600 },
   side: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 }));

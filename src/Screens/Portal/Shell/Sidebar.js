@@ -15,17 +15,22 @@ import TrialPill from './TrialPill';
 import useSignOut from './useSignOut';
 
 const MIN_WINDOW_WIDTH_FOR_TITLES = 900;
+const MIN_WINDOW_WIDTH_FOR_TITLES_BESIDE_WIDE_SCREEN = 1280;
 const COLLAPSED_WIDTH = 71;
 
 /** The portal's navigation. In a narrow or zoomed window it shows icons only. */
-const Sidebar = ({ activeSectionName }) => {
+const Sidebar = ({ activeSectionName, isScreenWide }) => {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const signOut = useSignOut();
   const user = useSelector(selectUser);
   const tenant = useSelector(selectTenant);
   const sections = useSelector(selectVisibleSections);
-  const isCollapsed = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_TITLES;
+  const isCollapsed =
+    useWindowDimensions().width <
+    (isScreenWide
+      ? MIN_WINDOW_WIDTH_FOR_TITLES_BESIDE_WIDE_SCREEN
+      : MIN_WINDOW_WIDTH_FOR_TITLES);
 
   return (
     <View

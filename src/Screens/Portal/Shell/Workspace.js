@@ -50,7 +50,10 @@ const Workspace = ({ route, definition, navigation, children }) => {
 
   return (
     <View style={styles.workspace}>
-      <Sidebar activeSectionName={sectionName} />
+      <Sidebar
+        activeSectionName={sectionName}
+        isScreenWide={definition.isWide}
+      />
       <View role="main" style={styles.main}>
         <StatusBanners />
         <ScreenBoundary key={route.key}>

@@ -4,7 +4,7 @@ import Text from '../../../../Components/Text';
 import Touchable from '../../../../Components/Touchable';
 import { makeStyles } from '../../../../Themes';
 
-const FileNameCell = ({ name, detail, onPress }) => {
+const FileNameCell = ({ name, detail, isDetailAnError, onPress }) => {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
 
@@ -19,7 +19,11 @@ const FileNameCell = ({ name, detail, onPress }) => {
           {name}
         </Text>
         {Boolean(detail) && (
-          <Text variant="captionSmall" color="textSecondary">
+          <Text
+            variant="captionSmall"
+            color="textSecondary"
+            numberOfLines={isDetailAnError ? undefined : 2}
+          >
             {detail}
           </Text>
         )}

@@ -38,7 +38,7 @@ const FileTable = ({ folderId, files, uploads, query }) => {
     }
     const folder = row.folderId !== folderId && foldersById[row.folderId];
     const parts = isNarrow ? [formatSize(row), formatUpdated(row)] : [];
-    return [folder && getName(folder), ...parts].filter(Boolean).join(' · ');
+    return [...parts, folder && getName(folder)].filter(Boolean).join(' · ');
   };
 
   const isDownloadable = row =>
@@ -53,6 +53,7 @@ const FileTable = ({ folderId, files, uploads, query }) => {
         <FileNameCell
           name={getName(row)}
           detail={getDetail(row)}
+          isDetailAnError={Boolean(row.errorCode)}
           onPress={isDownloadable(row) && (() => fileActions.download(row))}
         />
       ),

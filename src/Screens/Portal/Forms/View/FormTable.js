@@ -23,7 +23,7 @@ const FormTable = ({ getName, renderMenu, ...tableProps }) => {
         size={36}
       />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {getName(form)}
         </Text>
         {form.version > 0 && form.hasDraft && (
@@ -52,7 +52,7 @@ const FormTable = ({ getName, renderMenu, ...tableProps }) => {
     {
       key: 'updatedAt',
       title: t('list.updated'),
-      width: 170,
+      width: 150,
       render: form => formatRecentDateTime(form.updatedAt),
     },
     {

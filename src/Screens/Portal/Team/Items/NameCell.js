@@ -10,7 +10,7 @@ const NameCell = ({ leading, title, subtitle, style }) => {
     <View style={[styles.cell, style]}>
       {leading}
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={subtitle ? 1 : 2}>
           {title}
         </Text>
         {Boolean(subtitle) && (

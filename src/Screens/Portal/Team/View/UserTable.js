@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Avatar from '../../../../Components/Avatar';
 import Icon from '../../../../Components/Icon';
 import DataTable from '../../../../Components/Portal/DataTable';
+import { useIsNarrowWindow } from '../../../../Components/Portal/SidePanel';
 import StatusPill from '../../../../Components/StatusPill';
 import { filterBySearch } from '../../../../Core/format';
 import useFormatters from '../../../../Hooks/useFormatters';
@@ -57,11 +58,12 @@ const getUserColumns = ({ t, formatRecentDateTime, getGroupNames }) => [
     title: t('devices.title'),
     width: 80,
     isOptional: true,
+    isWideOnly: true,
   },
   {
     key: 'lastSeenAt',
     title: t('users.lastSync'),
-    width: 156,
+    width: 140,
     color: 'textSecondary',
     isOptional: true,
     render: ({ lastSeenAt }) =>
@@ -82,6 +84,7 @@ const UserTable = ({ team: { users, groups }, openUserId, onOpen }) => {
   const { formatRecentDateTime } = useFormatters();
   const getGroupNames = useGroupNames(groups);
   const [query, setQuery] = useState('');
+  const isNarrow = useIsNarrowWindow();
   const columns = getUserColumns({ t, formatRecentDateTime, getGroupNames });
   const rows = useMemo(
     () =>
@@ -107,7 +110,10 @@ const UserTable = ({ team: { users, groups }, openUserId, onOpen }) => {
           }}
         />
       }
-      columns={columns.filter(column => !openUserId || !column.isOptional)}
+      columns={columns.filter(
+        ({ isOptional, isWideOnly }) =>
+          !(isOptional && openUserId) && !(isWideOnly && isNarrow),
+      )}
       rows={rows}
       pageSize={PAGE_SIZE}
       pageResetKey={query}
