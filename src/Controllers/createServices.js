@@ -35,6 +35,8 @@ export const createServices = (
       isStoreLoaded: false,
       activeRun: null,
       nextRun: null,
+      bulkWriteCount: 0,
+      isDeferred: false,
       failureCount: 0,
       timer: null,
     },

@@ -1,6 +1,7 @@
 import { getRecordAssociatedData } from '../../Core/crypto';
 import { throwIfAborted } from '../../Core/errors';
 import { removeRecords, storeRecord, storeRecords } from '../records';
+import { runBulkWrite } from '../sync';
 
 // A bulk request may hold 1,000 items and 9 MiB.
 const MAX_BATCH_SIZE = 1000;
@@ -22,6 +23,32 @@ const splitBatches = items => {
   });
   return batches;
 };
+
+/**
+ * Calls `sendBatch` for each batch of `items`. Its results go to `storeResults`
+ * together, also after a failure, so that lists are sorted only once.
+ */
+const writeInBatches =
+  (items, { sendBatch, storeResults, signal, onProgress }) =>
+  (dispatch, getState, { services: { sessionSignal } }) =>
+    dispatch(
+      runBulkWrite(async () => {
+        const results = [];
+        try {
+          for (const batch of splitBatches(items)) {
+            throwIfAborted(signal, sessionSignal);
+            results.push(...(await sendBatch(batch)));
+            onProgress?.(results.length);
+          }
+        } finally {
+          if (!sessionSignal.aborted) {
+            await dispatch(storeResults(results));
+          }
+        }
+      }),
+    );
+
+const storeContacts = contacts => storeRecords('contact', contacts);
 
 const encryptPayload = (cipher, { id, payload }) =>
   cipher.encryptRecord(getRecordAssociatedData('contact', id), payload);
@@ -47,7 +74,7 @@ export const createContacts =
     onProgress,
   }) =>
   async (dispatch, getState, { services }) => {
-    const { api, cipher, sessionSignal } = services;
+    const { api, cipher } = services;
     const encryptContact = async contact => {
       const { id } = contact;
       const payload =
@@ -55,23 +82,21 @@ export const createContacts =
       envelopesById.set(id, payload);
       return { id, payload };
     };
-    const storedContacts = [];
-    try {
-      for (const batch of splitBatches(contacts)) {
-        throwIfAborted(signal, sessionSignal);
-        const response = await api.contacts.createContacts({
-          contactGroupId,
-          contacts: await Promise.all(batch.map(encryptContact)),
-        });
-        storedContacts.push(...response.contacts);
-        onProgress?.(storedContacts.length);
-      }
-    } finally {
-      // One store update, so that lists are sorted once and not once per batch.
-      if (!sessionSignal.aborted) {
-        await dispatch(storeRecords('contact', storedContacts));
-      }
-    }
+    const sendBatch = async batch => {
+      const response = await api.contacts.createContacts({
+        contactGroupId,
+        contacts: await Promise.all(batch.map(encryptContact)),
+      });
+      return response.contacts;
+    };
+    await dispatch(
+      writeInBatches(contacts, {
+        sendBatch,
+        storeResults: storeContacts,
+        signal,
+        onProgress,
+      }),
+    );
   };
 
 /** Edits or moves `contact`. Rejects if someone else has changed it meanwhile. */
@@ -90,22 +115,22 @@ export const updateContact =
 /** Moves contacts into another group. */
 export const moveContacts =
   (contactIds, contactGroupId) =>
-  async (dispatch, getState, { services }) => {
-    for (const ids of splitBatches(contactIds)) {
-      const { contacts } = await services.api.contacts.moveContacts({
-        ids,
-        contactGroupId,
-      });
-      await dispatch(storeRecords('contact', contacts));
-    }
+  (dispatch, getState, { services: { api } }) => {
+    const sendBatch = async ids =>
+      (await api.contacts.moveContacts({ ids, contactGroupId })).contacts;
+    return dispatch(
+      writeInBatches(contactIds, { sendBatch, storeResults: storeContacts }),
+    );
   };
 
 /** Deletes contacts. */
 export const deleteContacts =
   contactIds =>
-  async (dispatch, getState, { services }) => {
-    for (const ids of splitBatches(contactIds)) {
-      await services.api.contacts.deleteContacts({ ids });
-      await dispatch(removeRecords('contact', ids));
-    }
+  (dispatch, getState, { services: { api } }) => {
+    const sendBatch = async ids => {
+      await api.contacts.deleteContacts({ ids });
+      return ids;
+    };
+    const storeResults = ids => removeRecords('contact', ids);
+    return dispatch(writeInBatches(contactIds, { sendBatch, storeResults }));
   };

@@ -6,7 +6,7 @@ import { parseContactFile } from '../../Core/contacts';
 import { createContactPayload } from '../../Core/contacts/contact';
 import { createI18n } from '../../Locales';
 import { selectContacts } from '../../Redux/selectors';
-import { syncNow } from '../sync';
+import { syncAfterNotification, syncNow } from '../sync';
 import { createContacts, deleteContacts, moveContacts } from './contacts';
 import { exportContacts } from './exportContacts';
 
@@ -51,6 +51,26 @@ test('repeating a stopped import stores each contact once', async () => {
   expect(await countSyncedContacts()).toBe(1000);
   await app.dispatch(createContacts(request));
   expect(await countSyncedContacts()).toBe(1200);
+});
+
+test('notifications during an import cause one sync, after it', async () => {
+  const { app, contactGroupId } = await setUp();
+  app.services.notifications.disconnect();
+  await app.dispatch(syncNow());
+  const getChanges = jest.spyOn(app.services.api.sync, 'getChanges');
+  const syncCounts = [];
+  await app.dispatch(
+    createContacts({
+      contactGroupId,
+      contacts: createNewContacts(1001),
+      onProgress: () => {
+        app.dispatch(syncAfterNotification());
+        syncCounts.push(getChanges.mock.calls.length);
+      },
+    }),
+  );
+  expect(syncCounts).toEqual([0, 0]);
+  expect(getChanges).toHaveBeenCalledTimes(1);
 });
 
 test('contacts with the longest notes stay within the request size limit', async () => {

@@ -2,6 +2,7 @@ import {
   getFormVersionAssociatedData,
   getRecordAssociatedData,
 } from '../../Core/crypto';
+import { yieldToEventLoop } from '../../Core/yieldToEventLoop';
 
 const BATCH_SIZE = 250;
 
@@ -37,8 +38,6 @@ export const decryptApiRecord = async (cipher, type, record) => {
     return { ...record, [property]: null, isUnreadable: true };
   }
 };
-
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
 /** Resolves to `[id, decrypted record]` for each of `records`. */
 export const decryptToEntries = async (platform, cipher, type, records) => {

@@ -5,7 +5,7 @@ import { runInBackground } from '../background';
 import { refreshDocuments } from '../documents/lifecycle';
 import { saveOpenDrafts } from '../drafts/draftWriter';
 import { processOutbox, sendOutboxNow } from '../outbox/scheduler';
-import { syncNow } from '../sync';
+import { syncAfterNotification, syncNow } from '../sync';
 import { closeSessionIfKeyDeleted } from './endSession';
 
 const createSessionNotifications = (dispatch, platform, services) =>
@@ -18,7 +18,7 @@ const createSessionNotifications = (dispatch, platform, services) =>
     onNotification: type => {
       dispatch(notificationReceived());
       if (type !== 'submissions') {
-        dispatch(syncNow());
+        dispatch(syncAfterNotification());
       }
     },
     // The sync request learns whether the session expired or was revoked.

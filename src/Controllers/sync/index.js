@@ -1,1 +1,2 @@
+export { runBulkWrite, syncAfterNotification } from './bulkWrites';
 export { syncNow } from './syncNow';

@@ -194,7 +194,7 @@ describe('column mapping', () => {
       Buffer.from('Ada,Customer\nBo,Supplier'),
     );
     const columns = [{ ...source.columns[0], target: 'firstName' }];
-    const { entries } = convertSource(source, {
+    const { entries } = await convertSource(source, {
       columns,
       isHeaderImported: true,
     });
@@ -248,12 +248,24 @@ describe('warnings', () => {
     expect(warnings).toEqual([]);
   });
 
+  test('lets other tasks run while it converts a long table', async () => {
+    const names = Array.from({ length: 5000 }, (_, index) => `Name ${index}`);
+    const source = await readContactSource(
+      'a.csv',
+      Buffer.from(['Name', ...names].join('\n')),
+    );
+    const runOtherTask = jest.fn();
+    setTimeout(runOtherTask, 0);
+    await convertSource(source);
+    expect(runOtherTask).toHaveBeenCalled();
+  });
+
   test('marks a contact that is already stored', async () => {
     const source = await readContactSource(
       'a.csv',
       Buffer.from(joinRows(ROWS)),
     );
-    const { entries } = convertSource(source, {
+    const { entries } = await convertSource(source, {
       existingPayloads: [EXPECTED_CONTACTS[1]],
     });
     expect(entries.map(entry => entry.isDuplicate)).toEqual([false, true]);

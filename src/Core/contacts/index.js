@@ -26,6 +26,6 @@ export const parseContactFile = async (fileName, bytes, options) => {
         'no row contains a known column header, such as "Last name" or "Company"',
     });
   }
-  const { entries, warnings } = convertSource(source);
+  const { entries, warnings } = await convertSource(source);
   return { contacts: entries.map(entry => entry.payload), warnings };
 };

@@ -27,7 +27,7 @@ export const createContactEntry = contact => {
 
 // Compares code units: Intl.Collator on Hermes makes one native call per comparison.
 const compareEntries = (left, right) =>
-  Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey);
+  left.sortKey < right.sortKey ? -1 : Number(left.sortKey !== right.sortKey);
 
 /** @returns {ContactEntry[]} Entries ordered by last name; unreadable records first. */
 export const createContactIndex = (contacts, getEntry = createContactEntry) =>

@@ -43,10 +43,12 @@ const getFirstText = (values, target) =>
 const joinTexts = (texts, separator) => texts.filter(Boolean).join(separator);
 
 /** Returns the kind that `text` names in English or German, or undefined. */
-export const parseKind = text =>
-  Object.keys(KIND_PATTERNS).find(kind =>
-    KIND_PATTERNS[kind].test(normalizeSearchText(text)),
+export const parseKind = text => {
+  const normalizedText = normalizeSearchText(text);
+  return Object.keys(KIND_PATTERNS).find(kind =>
+    KIND_PATTERNS[kind].test(normalizedText),
   );
+};
 
 const splitFullName = fullName => {
   const commaParts = fullName.split(',').map(part => part.trim());
@@ -145,8 +147,10 @@ const listAdditionalValues = (values, payload) =>
 export const buildContact = (sourceValues, defaultKind) => {
   const values = sourceValues.map(classifyPhone);
   const [address = '', ...otherAddresses] = buildAddresses(values);
+  const { firstName, lastName } = buildName(values);
   const payload = createContactPayload({
-    ...buildName(values),
+    firstName,
+    lastName,
     company: getFirstText(values, 'company'),
     kind: parseKind(getFirstText(values, 'kind')) ?? defaultKind,
     phone: getFirstText(values, 'phone'),

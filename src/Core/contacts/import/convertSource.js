@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../yieldToEventLoop';
 import { getDisplayName, validateContact } from '../contact';
 import { buildContact, parseKind } from './buildContact';
 import { getDuplicateKeys } from './duplicates';
@@ -22,6 +23,7 @@ import { readTableRecords } from './table';
  * @property {string|number} [value] The offending value, or the first row of a duplicate.
  */
 
+const RECORDS_PER_TASK = 2000;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+?\d+$/i;
 const PHONE_TARGETS = ['phone', 'mobile'];
 
@@ -86,7 +88,7 @@ const listSheetWarnings = ({ sheetNames = [], sheetName }) =>
     }));
 
 /**
- * Converts a parsed file to contacts.
+ * Converts a parsed file to contacts, without blocking the event loop.
  *
  * @param {import('./readContactSource').ContactSource} source
  * @param {object} [options]
@@ -94,12 +96,12 @@ const listSheetWarnings = ({ sheetNames = [], sheetName }) =>
  * @param {boolean} [options.isHeaderImported] The header row is a contact.
  * @param {string} [options.defaultKind] For rows that name no kind.
  * @param {import('../contact').ContactPayload[]} [options.existingPayloads] Checked for duplicates.
- * @returns {{
+ * @returns {Promise<{
  *   entries: { rowNumber: number, payload: object, isDuplicate: boolean }[],
  *   warnings: ImportWarning[],
- * }}
+ * }>}
  */
-export const convertSource = (
+export const convertSource = async (
   source,
   {
     columns = source.columns,
@@ -114,7 +116,7 @@ export const convertSource = (
   const entries = [];
   const warnings = listSheetWarnings(source);
 
-  records.forEach(record => {
+  const convertRecord = record => {
     const { rowNumber } = record;
     const payload = buildContact(record.values, defaultKind);
     const errors = validateContact(payload);
@@ -130,6 +132,15 @@ export const convertSource = (
       .forEach(warning =>
         warnings.push({ ...warning, rowNumber, isSkipped: false }),
       );
-  });
+  };
+
+  let recordCount = 0;
+  for (const record of records) {
+    convertRecord(record);
+    recordCount += 1;
+    if (recordCount % RECORDS_PER_TASK === 0) {
+      await yieldToEventLoop();
+    }
+  }
   return { entries, warnings };
 };

@@ -70,25 +70,27 @@ const findRowProblem = (row, { columns, headerRow }) => {
 };
 
 /**
- * Applies a column mapping to the rows of a table.
+ * Applies a column mapping to the rows of a table, one row at a time.
  *
- * @returns {import('./convertSource').SourceRecord[]}
+ * @returns {Iterable<import('./convertSource').SourceRecord>}
  */
-export const readTableRecords = (table, { columns, isHeaderImported }) => {
+export function* readTableRecords(table, { columns, isHeaderImported }) {
   const mappedColumns = columns
     .filter(column => column.target)
     .sort((left, right) => left.rank - right.rank);
   const rows = isHeaderImported ? [table.headerRow, ...table.rows] : table.rows;
-  return rows.map(row => ({
-    rowNumber: row.rowNumber,
-    problem: findRowProblem(row, table),
-    isSingleCell:
-      mappedColumns.length > 2 && row.cells.filter(getCellText).length === 1,
-    values: mappedColumns.flatMap(column =>
-      readColumnValues(column, row.cells),
-    ),
-  }));
-};
+  for (const row of rows) {
+    yield {
+      rowNumber: row.rowNumber,
+      problem: findRowProblem(row, table),
+      isSingleCell:
+        mappedColumns.length > 2 && row.cells.filter(getCellText).length === 1,
+      values: mappedColumns.flatMap(column =>
+        readColumnValues(column, row.cells),
+      ),
+    };
+  }
+}
 
 /** Returns the first value of each column of a table; '' for an empty column. */
 export const listColumnExamples = ({ columns, rows }) =>

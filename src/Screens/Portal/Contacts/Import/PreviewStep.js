@@ -1,13 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
 import Checkbox from '../../../../Components/Checkbox';
 import Dialog from '../../../../Components/Dialog';
 import Select from '../../../../Components/Portal/Select';
+import Spinner from '../../../../Components/Spinner';
 import { convertSource } from '../../../../Core/contacts';
 import { CONTACT_KINDS } from '../../../../Core/contacts/contact';
 import useLeaveGuard from '../../../../Hooks/useLeaveGuard';
+import useLoader from '../../../../Hooks/useLoader';
 import useToast from '../../../../Hooks/useToast';
 import { selectContacts } from '../../../../Redux/selectors';
 import { makeStyles } from '../../../../Themes';
@@ -15,6 +17,8 @@ import EncodingSelect from './EncodingSelect';
 import ImportProgress from './ImportProgress';
 import PreviewTables from './PreviewTables';
 import useContactImport from './useContactImport';
+
+const EMPTY_RESULT = { entries: [], warnings: [] };
 
 const PreviewStep = ({
   file,
@@ -39,16 +43,19 @@ const PreviewStep = ({
       .filter(Boolean),
   );
 
-  const result = useMemo(
-    () =>
-      convertSource(source, {
-        columns,
-        isHeaderImported,
-        defaultKind,
-        existingPayloads,
-      }),
-    [source, columns, isHeaderImported, defaultKind, existingPayloads],
+  const conversion = useLoader(
+    useCallback(
+      () =>
+        convertSource(source, {
+          columns,
+          isHeaderImported,
+          defaultKind,
+          existingPayloads,
+        }),
+      [source, columns, isHeaderImported, defaultKind, existingPayloads],
+    ),
   );
+  const result = conversion.data ?? EMPTY_RESULT;
   const uniqueEntries = result.entries.filter(entry => !entry.isDuplicate);
   const duplicateCount = result.entries.length - uniqueEntries.length;
   const entries = isSkippingDuplicates ? uniqueEntries : result.entries;
@@ -78,6 +85,7 @@ const PreviewStep = ({
       title={t('import.previewTitle')}
       message={t('import.previewMessage', { name: file.fileName })}
       width={920}
+      error={conversion.error}
       onClose={onClose}
       actions={[
         { title: t('common:back'), onPress: onBack },
@@ -117,11 +125,15 @@ const PreviewStep = ({
           onChange={setIsSkippingDuplicates}
         />
       )}
-      <PreviewTables
-        entries={entries}
-        warnings={result.warnings}
-        format={source.format}
-      />
+      {conversion.isLoading ? (
+        <Spinner label={t('import.reading')} />
+      ) : (
+        <PreviewTables
+          entries={entries}
+          warnings={result.warnings}
+          format={source.format}
+        />
+      )}
     </Dialog>
   );
 };
