@@ -17,7 +17,11 @@ export const createContactGroup =
     return dispatch(storeRecord('contactGroup', stored));
   };
 
-/** Renames `group`. Rejects if someone else has changed it meanwhile. */
+/**
+ * Renames `group`. Rejects if someone else has changed it meanwhile.
+ *
+ * @param {import('../../API/generated/data-contracts').ContactGroup} group
+ */
 export const renameContactGroup =
   (group, name) =>
   async (dispatch, getState, { services }) => {

@@ -99,7 +99,11 @@ export const createContacts =
     );
   };
 
-/** Edits or moves `contact`. Rejects if someone else has changed it meanwhile. */
+/**
+ * Edits or moves `contact`. Rejects if someone else has changed it meanwhile.
+ *
+ * @param {Pick<import('../../API/generated/data-contracts').Contact, 'id' | 'revision' | 'contactGroupId'>} contact
+ */
 export const updateContact =
   (contact, { payload, contactGroupId = contact.contactGroupId }) =>
   async (dispatch, getState, { services }) => {

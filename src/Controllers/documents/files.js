@@ -7,7 +7,11 @@ import { removeRecords, storeRecord } from '../records';
 export const encryptFileName = (cipher, fileId, name) =>
   cipher.encryptRecord(getRecordAssociatedData('file', fileId), name);
 
-/** Renames or moves `file`. Rejects if someone else has changed it meanwhile. */
+/**
+ * Renames or moves `file`. Rejects if someone else has changed it meanwhile.
+ *
+ * @param {import('../../API/generated/data-contracts').FileEntry} file With its name decrypted.
+ */
 export const updateFile =
   (file, { name = file.name, folderId = file.folderId }) =>
   async (dispatch, getState, { services }) => {

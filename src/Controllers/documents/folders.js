@@ -22,7 +22,11 @@ export const createFolder =
     return dispatch(storeRecord('folder', stored));
   };
 
-/** Renames or moves `folder`. Rejects if someone else has changed it meanwhile. */
+/**
+ * Renames or moves `folder`. Rejects if someone else has changed it meanwhile.
+ *
+ * @param {import('../../API/generated/data-contracts').Folder} folder With its name decrypted.
+ */
 export const updateFolder =
   (folder, { name = folder.name, parentId = folder.parentId }) =>
   async (dispatch, getState, { services }) => {

@@ -6,6 +6,8 @@ const LATEST_SUBMISSION_COUNT = 5;
 /**
  * Loads the API's Dashboard for the last `dayCount` local days, together with
  * `latestSubmissions` and `hasExported`.
+ *
+ * @returns {(...thunkArguments: unknown[]) => Promise<import('../../API/generated/data-contracts').Dashboard>}
  */
 export const loadDashboard =
   dayCount =>

@@ -129,13 +129,21 @@ export const loadSubmissionDetail =
     return { ...submission, comment, revisions: revisionPage.submissions };
   };
 
-/** Loads `{ totalCount, finalCount, pendingCount }` for `filter`. */
+/**
+ * Loads `{ totalCount, finalCount, pendingCount }` for `filter`.
+ *
+ * @returns {(...thunkArguments: unknown[]) => Promise<import('../../API/generated/data-contracts').SubmissionCounts>}
+ */
 export const loadSubmissionCounts =
   filter =>
   (dispatch, getState, { services }) =>
     services.api.submissions.countSubmissions(createFilterQuery(filter));
 
-/** Loads `{ id, displayName }` of each user with a readable submission. */
+/**
+ * Loads `{ id, displayName }` of each user with a readable submission.
+ *
+ * @returns {(...thunkArguments: unknown[]) => Promise<import('../../API/generated/data-contracts').UserName[]>}
+ */
 export const loadSubmitters =
   () =>
   async (dispatch, getState, { services }) => {

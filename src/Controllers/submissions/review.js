@@ -3,7 +3,11 @@ import { getRecordAssociatedData } from '../../Core/crypto';
 // Each change names the revision that the reviewer saw, so the server refuses
 // it with `revision_conflict` if a colleague was faster.
 
-/** Approves all of the submissions, or none. */
+/**
+ * Approves all of the submissions, or none.
+ *
+ * @param {import('../../API/generated/data-contracts').RecordRevision[]} submissions
+ */
 export const approveSubmissions =
   submissions =>
   (dispatch, getState, { services }) =>

@@ -9,6 +9,7 @@ import { updateSession } from '../session/updateSession';
 const mapRecordTypes = getValue =>
   Object.fromEntries(RECORD_TYPES.map(type => [type, getValue(type)]));
 
+/** @param {import('../../API/generated/data-contracts').SyncPosition} position */
 const fetchPage = async (api, position) => {
   const page = await api.sync.getChanges(position);
   if (!page.position?.epoch) {
@@ -27,7 +28,11 @@ const getNextSyncState = (previous, page, startedAt) => {
   };
 };
 
-/** Stores a page with its position, and adds its changes to `update`. */
+/**
+ * Stores a page with its position, and adds its changes to `update`.
+ *
+ * @param {import('../../API/generated/data-contracts').SyncPage} page
+ */
 const applyPage = async (platform, services, page, update) => {
   const { cipher, database, sessionSignal, sync } = services;
   const records = mapRecordTypes(type => page[`${type}s`]);

@@ -1,4 +1,8 @@
-/** Resolves to one `AuditEventPage`, newest first. Null filters and a null `cursor` are omitted. */
+/**
+ * Resolves to one `AuditEventPage`, newest first. Null filters and a null `cursor` are omitted.
+ *
+ * @returns {(...thunkArguments: unknown[]) => Promise<import('../../API/generated/data-contracts').AuditEventPage>}
+ */
 export const loadAuditEvents =
   ({ cursor, limit, action, actorId }) =>
   (dispatch, getState, { services }) =>

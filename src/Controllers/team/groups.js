@@ -1,6 +1,10 @@
 import { compareText } from '../../Core/format';
 
-/** Resolves to all groups of the tenant, by name. */
+/**
+ * Resolves to all groups of the tenant, by name.
+ *
+ * @returns {(...thunkArguments: unknown[]) => Promise<import('../../API/generated/data-contracts').Group[]>}
+ */
 export const loadGroups =
   () =>
   async (dispatch, getState, { services }) => {
@@ -8,7 +12,11 @@ export const loadGroups =
     return groups.sort((left, right) => compareText(left.name, right.name));
   };
 
-/** Updates the group `id` at `revision`, or creates one without an `id`. Resolves to the stored group. */
+/**
+ * Updates the group `id` at `revision`, or creates one without an `id`. Resolves to the stored group.
+ *
+ * @param {Partial<import('../../API/generated/data-contracts').Group>} group
+ */
 export const saveGroup =
   ({ id, name, memberIds, revision }) =>
   (dispatch, getState, { services: { api } }) => {

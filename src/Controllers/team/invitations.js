@@ -1,10 +1,18 @@
-/** Resolves to the invitations that are not yet accepted. */
+/**
+ * Resolves to the invitations that are not yet accepted.
+ *
+ * @returns {(...thunkArguments: unknown[]) => Promise<import('../../API/generated/data-contracts').Invitation[]>}
+ */
 export const loadInvitations =
   () =>
   async (dispatch, getState, { services }) =>
     (await services.api.invitations.listInvitations()).invitations;
 
-/** Mails an invitation in `locale` to each address. Resolves to `{ invitations, skipped }`. */
+/**
+ * Mails an invitation in `locale` to each address. Resolves to `{ invitations, skipped }`.
+ *
+ * @param {import('../../API/generated/data-contracts').CreateInvitationsRequest} request
+ */
 export const inviteUsers =
   ({ emails, role, groupIds, locale }) =>
   (dispatch, getState, { services }) =>

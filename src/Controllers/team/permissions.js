@@ -15,7 +15,11 @@ export const loadPermissionLevels =
     );
   };
 
-/** Sets a group's level on a target; a null `level` removes the permission. */
+/**
+ * Sets a group's level on a target; a null `level` removes the permission.
+ *
+ * @param {import('../../API/generated/data-contracts').SetPermissionRequest} permission
+ */
 export const setPermission =
   ({ groupId, targetType, targetId, level }) =>
   (dispatch, getState, { services }) =>

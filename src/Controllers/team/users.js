@@ -1,6 +1,10 @@
 import { compareText } from '../../Core/format';
 
-/** Resolves to all users of the tenant, by name. */
+/**
+ * Resolves to all users of the tenant, by name.
+ *
+ * @returns {(...thunkArguments: unknown[]) => Promise<import('../../API/generated/data-contracts').TeamUser[]>}
+ */
 export const loadUsers =
   () =>
   async (dispatch, getState, { services }) => {
@@ -10,7 +14,12 @@ export const loadUsers =
     );
   };
 
-/** Sets a user's role and groups; rejects with `revision_conflict` if `revision` is stale. */
+/**
+ * Sets a user's role and groups; rejects with `revision_conflict` if `revision` is stale.
+ *
+ * @param {string} userId
+ * @param {import('../../API/generated/data-contracts').UpdateUserRequest} changes
+ */
 export const updateUser =
   (userId, { role, groupIds, revision }) =>
   (dispatch, getState, { services }) =>
@@ -24,7 +33,11 @@ export const setUserActive =
       ? api.users.reactivateUser(userId)
       : api.users.deactivateUser(userId);
 
-/** Resolves to a user's signed-in devices. */
+/**
+ * Resolves to a user's signed-in devices.
+ *
+ * @returns {(...thunkArguments: unknown[]) => Promise<import('../../API/generated/data-contracts').Device[]>}
+ */
 export const loadDevices =
   userId =>
   async (dispatch, getState, { services }) =>
