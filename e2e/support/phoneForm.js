@@ -54,14 +54,6 @@ export const pickOption = async (scope, label, option) => {
   await expect(getField(scope, label)).toContainText(option);
 };
 
-/** Picks a contact from the contact book. */
-export const pickContact = async (scope, label, name) => {
-  const sheet = await openSheet(scope, label, `${label}:`);
-  await sheet.getByLabel('Search name or company').fill(name);
-  await sheet.getByRole('button', { name }).click();
-  await expect(getField(scope, label)).toContainText(name);
-};
-
 /** Types a new contact, such as `{ Company: 'Acme' }`, on a phone whose contact book is empty. */
 export const enterContact = async (scope, label, textsByLabel) => {
   const sheet = await openSheet(scope, label, `${label}:`);
