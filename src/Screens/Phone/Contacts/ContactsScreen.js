@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../../Components/EmptyState';
@@ -18,6 +18,7 @@ import {
 } from '../../../Redux/contactSelectors';
 import { makeStyles } from '../../../Themes';
 import FirstSyncGate from '../../FirstSyncGate';
+import useListQuery from '../useListQuery';
 import useManualSync from '../useManualSync';
 import ContactRow from './Items/ContactRow';
 
@@ -46,13 +47,13 @@ const ContactsScreen = () => {
   const groups = useSelector(selectSortedContactGroups);
   const [query, setQuery] = useState('');
   const [groupId, setGroupId] = useState(null);
-  const deferredQuery = useDeferredValue(query);
+  const listQuery = useListQuery(query);
   const selectedGroup = groups.find(group => group.id === groupId);
   const hasContacts = contactIndex.length > 0;
 
   const contactsByGroupId = useMemo(
-    () => groupContacts(searchContacts(contactIndex, deferredQuery)),
-    [contactIndex, deferredQuery],
+    () => groupContacts(searchContacts(contactIndex, listQuery)),
+    [contactIndex, listQuery],
   );
   const items = useMemo(
     () =>
@@ -62,7 +63,7 @@ const ContactsScreen = () => {
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [deferredQuery, groupId]);
+  }, [listQuery, groupId]);
 
   const chipOptions = [
     { value: null, label: t('common:all') },
@@ -84,7 +85,7 @@ const ContactsScreen = () => {
       />
     );
 
-  const empty = deferredQuery.trim() ? (
+  const empty = listQuery.trim() ? (
     <EmptyState title={t('common:noResults')} message={t('search.noResults')} />
   ) : (
     <EmptyState

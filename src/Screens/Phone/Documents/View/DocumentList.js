@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -11,6 +11,7 @@ import {
 } from '../../../../Core/documents/folderTree';
 import { selectCopy, selectUploads } from '../../../../Redux/documentSelectors';
 import { makeStyles } from '../../../../Themes';
+import useListQuery from '../../useListQuery';
 import useManualSync from '../../useManualSync';
 import FileRow from '../Items/FileRow';
 import FolderTiles from '../Items/FolderTiles';
@@ -64,18 +65,18 @@ const DocumentList = ({ node, query, onOpenFolder }) => {
   const { width, fontScale } = useWindowDimensions();
   const sync = useManualSync();
   const openFile = useFileOpener();
-  const deferredQuery = useDeferredValue(query);
+  const listQuery = useListQuery(query);
   const allUploads = useSelector(selectUploads);
 
   const contents = useMemo(
-    () => listFolderContents(node, deferredQuery),
-    [node, deferredQuery],
+    () => listFolderContents(node, listQuery),
+    [node, listQuery],
   );
   const columnCount = getColumnCount(contents.folderNodes, width / fontScale);
   const items = useMemo(() => {
-    const uploads = listFolderUploads(node, deferredQuery, allUploads);
+    const uploads = listFolderUploads(node, listQuery, allUploads);
     return listDocumentItems({ ...contents, uploads, columnCount });
-  }, [contents, allUploads, node, deferredQuery, columnCount]);
+  }, [contents, allUploads, node, listQuery, columnCount]);
 
   const renderItem = ({ item }) => {
     switch (item.type) {
@@ -114,7 +115,7 @@ const DocumentList = ({ node, query, onOpenFolder }) => {
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
-      ListEmptyComponent={<EmptyList node={node} query={deferredQuery} />}
+      ListEmptyComponent={<EmptyList node={node} query={listQuery} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
