@@ -123,6 +123,24 @@ test('the phone draws only the visible rows of a large contact book', async ({
   await expect(getContactRow(phone, 'Person 2999')).toBeVisible();
 });
 
+test('a search typed key by key filters a large contact book', async ({
+  tenant,
+  openPhone,
+}) => {
+  const contacts = Array.from({ length: 3000 }, (_, index) => ({
+    lastName: `Person ${index}`,
+  }));
+  const phone = await openPhone(await createTeam(tenant, contacts));
+  await openTab(phone, 'Contacts');
+  await expect(phone.getByText('3,000')).toBeVisible();
+
+  await phone
+    .getByLabel('Search name or company')
+    .pressSequentially('person 2999', { delay: 60 });
+
+  await expect(getContactRow(phone, 'Person')).toHaveCount(1);
+});
+
 test('an admin creates a group and a contact, and is told what is invalid', async ({
   tenant,
   openPortal,
