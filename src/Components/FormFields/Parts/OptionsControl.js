@@ -111,7 +111,7 @@ const useStyles = makeStyles(({ colors, spacing, radii, sizes }) => ({
     backgroundColor: colors.inputFill,
   },
   selectedOption: { backgroundColor: colors.primary },
-  optionText: { flexShrink: 1 },
+  optionText: { flexShrink: 1, minWidth: 0 },
 }));
 
 export default OptionsControl;
